@@ -1,0 +1,6 @@
+import type { Feature, ServerContext } from '../../context';
+import type { Database } from '../../database/database';
+
+export const createAttendanceFeature: (context: ServerContext, db: Database) => Feature = () => ({
+  routes: [],
+});

@@ -1,0 +1,80 @@
+import type { HttpBindings } from '@hono/node-server';
+import { type Context, Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { API_PREFIX, type Endpoint } from '../../src/contract/endpoint';
+import { commonRefusals, type Refusal } from '../../src/contract/refusal';
+import { resolveLanguage } from '../../src/domain/common/language';
+import type { ServerContext } from '../context';
+import type { TokenClaims, TokenSigner } from '../tokenSigner';
+import { RefusalError, type Route } from './route';
+
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+
+type ApiEnvironment = { Bindings: Partial<HttpBindings> };
+type RequestContext = Context<ApiEnvironment>;
+
+function getLanguage(request: RequestContext) {
+  return resolveLanguage(request.req.header('Accept-Language'));
+}
+
+function sendRefusal(request: RequestContext, { code, status, messages }: Refusal) {
+  return request.json({ code, message: messages[getLanguage(request)] }, status);
+}
+
+function getIpAddress(request: RequestContext, trustedProxyCount: number): string {
+  const socketAddress = request.env?.incoming?.socket.remoteAddress ?? '';
+  if (trustedProxyCount === 0) return socketAddress;
+  const forwardedAddresses = request.req.header('X-Forwarded-For')?.split(',') ?? [];
+  return forwardedAddresses.at(-trustedProxyCount)?.trim() ?? socketAddress;
+}
+
+function authenticateRequest(
+  request: RequestContext,
+  endpoint: Endpoint,
+  tokenSigner: TokenSigner,
+): TokenClaims | null {
+  if (endpoint.access === 'public') return null;
+  const token = request.req.header('Authorization')?.replace(/^Bearer /, '');
+  const claims = token ? tokenSigner.verifyToken(token) : null;
+  if (!claims) throw new RefusalError(commonRefusals.unauthenticated);
+  if (claims.role !== endpoint.access) throw new RefusalError(commonRefusals.forbidden);
+  return claims;
+}
+
+async function parseInput(request: RequestContext, endpoint: Endpoint): Promise<object> {
+  const fields =
+    endpoint.method === 'GET' ? request.req.query() : await request.req.json().catch(() => null);
+  const parsed = endpoint.input.safeParse(fields && { ...fields, ...request.req.param() });
+  if (!parsed.success) throw new RefusalError(commonRefusals.invalidInput);
+  return parsed.data;
+}
+
+/** Serves `routes` under /api, applying each endpoint's access rule, limits and schemas. */
+export function createApi(routes: readonly Route[], context: ServerContext) {
+  const api = new Hono<ApiEnvironment>().basePath(API_PREFIX);
+
+  for (const { endpoint, handle } of routes) {
+    const limitBody = bodyLimit({
+      maxSize: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
+      onError: request => sendRefusal(request, commonRefusals.bodyTooLarge),
+    });
+    api.on(endpoint.method, endpoint.path, limitBody, async request => {
+      const claims = authenticateRequest(request, endpoint, context.tokenSigner);
+      const output = await handle(await parseInput(request, endpoint), {
+        claims,
+        language: getLanguage(request),
+        ipAddress: getIpAddress(request, context.trustedProxyCount),
+      });
+      return request.json(endpoint.output.parse(output), 200, { 'Cache-Control': 'no-store' });
+    });
+  }
+
+  api.all('*', request => sendRefusal(request, commonRefusals.notFound));
+  api.onError((error, request) => {
+    if (error instanceof RefusalError) return sendRefusal(request, error.refusal);
+    // Only the stack is logged: a database error's other fields can quote row values.
+    context.logger.error({ stack: error.stack }, 'Request failed');
+    return sendRefusal(request, commonRefusals.internalError);
+  });
+  return api;
+}

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+export const planSchema = z.object({
+  tier: z.enum(['free', 'pro']),
+  expiresAt: z.number().nullable(),
+});
+
+export type Plan = z.infer<typeof planSchema>;
+
+export const FREE_PLAN: Plan = { tier: 'free', expiresAt: null };
+export const FREE_LIMITS = { courses: 2, questions: 300, monthlySheets: 100 } as const;
+
+export type LimitedResource = keyof typeof FREE_LIMITS;
+
+export function isProActive(plan: Plan, now: number): boolean {
+  return plan.tier === 'pro' && (plan.expiresAt === null || plan.expiresAt > now);
+}
+
+/** Thrown before anything is written, when a write would exceed a free-tier limit. */
+export class PlanLimitError extends Error {
+  constructor(
+    readonly resource: LimitedResource,
+    readonly usedCount: number,
+    readonly requestedCount: number,
+  ) {
+    super(
+      `Plan limit for ${resource} is ${FREE_LIMITS[resource]}: ` +
+        `usedCount=${usedCount}, requestedCount=${requestedCount}`,
+    );
+  }
+}
