@@ -1,0 +1,31 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+export interface KeyValueStore {
+  /** Resolves null only when `key` is absent. A failed read rejects. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type Unsubscribe = () => void;
+
+/** What both the student pages and the instructor's app need from the device. */
+export interface BasePlatform {
+  /** The server's origin, with no trailing slash. */
+  serverUrl: string;
+  /** Unencrypted; never holds workspace data. */
+  preferences: KeyValueStore;
+  getDeviceId(): Promise<string>;
+  getLanguageTag(): string;
+  /** Cryptographically secure. */
+  getRandomBytes(byteCount: number): Uint8Array;
+  /** Calls `listener` with the current state, and on every change. */
+  subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Keeps the display on until the returned function is called. */
+  keepScreenAwake(): Unsubscribe;
+  /** A scroll view that keeps the focused field above the keyboard. */
+  FormScrollView: ComponentType<ScrollViewProps>;
+  /** Fills its parent, less the height of the keyboard. */
+  KeyboardInsetView: ComponentType<PropsWithChildren>;
+}

@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import type { BasePlatform, KeyValueStore, Unsubscribe } from './base';
+import type { FileAccess, FontLoader, PdfPreviewProps } from './files';
+import type { ScanningPlatform } from './scanning';
+import type { DatabaseProvider } from './storage';
+
+export interface DatePickerProps {
+  label: string;
+  /** YYYY-MM-DD. */
+  value: string;
+  onChange(value: string): void;
+}
+
+/** Everything that an entry point hands to the instructor's app. */
+export interface AppPlatform extends BasePlatform, ScanningPlatform {
+  /** The device's keychain. Items never leave the device. */
+  secrets: KeyValueStore;
+  databases: DatabaseProvider;
+  files: FileAccess;
+  loadFont: FontLoader;
+  /** Asks before the page unloads, until the returned function is called. Browser only. */
+  guardUnload?(): Unsubscribe;
+  PdfPreview: ComponentType<PdfPreviewProps>;
+  /** An invisible control that covers its parent and opens the system's date picker. */
+  DatePicker: ComponentType<DatePickerProps>;
+}

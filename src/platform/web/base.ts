@@ -1,0 +1,56 @@
+import { Fragment } from 'react';
+import { ScrollView } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import type { BasePlatform, KeyValueStore, Unsubscribe } from '../types/base';
+
+const DEVICE_ID_KEY = 'deviceId';
+
+const localStorageStore: KeyValueStore = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+async function getDeviceId(): Promise<string> {
+  const deviceId = localStorage.getItem(DEVICE_ID_KEY) ?? createUuid();
+  localStorage.setItem(DEVICE_ID_KEY, deviceId);
+  return deviceId;
+}
+
+function subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe {
+  const controller = new AbortController();
+  const notifyListener = () => listener(navigator.onLine);
+  window.addEventListener('online', notifyListener, { signal: controller.signal });
+  window.addEventListener('offline', notifyListener, { signal: controller.signal });
+  notifyListener();
+  return () => controller.abort();
+}
+
+function keepScreenAwake(): Unsubscribe {
+  // The browser releases a wake lock when the tab is hidden, and refuses one until it is visible.
+  const requestLock = () => navigator.wakeLock?.request('screen').catch(() => null);
+  let lock = requestLock();
+  const renewLock = () => {
+    lock = requestLock();
+  };
+  document.addEventListener('visibilitychange', renewLock);
+  return () => {
+    document.removeEventListener('visibilitychange', renewLock);
+    void lock?.then(sentinel => sentinel?.release());
+  };
+}
+
+export function createWebBasePlatform(): BasePlatform {
+  return {
+    serverUrl: window.location.origin,
+    preferences: localStorageStore,
+    getDeviceId,
+    getLanguageTag: () => navigator.language,
+    getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
+    subscribeToNetwork,
+    keepScreenAwake,
+    // A browser moves focused fields above its keyboard by itself.
+    FormScrollView: ScrollView,
+    KeyboardInsetView: Fragment,
+  };
+}

@@ -1,0 +1,30 @@
+import type { AppPlatform } from '../types';
+import type { Unsubscribe } from '../types/base';
+import { createWebBasePlatform } from './base';
+import { DatePicker } from './DatePicker';
+import { webFileAccess } from './files';
+import { loadFont } from './loadFont';
+import { PdfPreview } from './PdfPreview';
+import { createWebScanningPlatform } from './scanning';
+import { createWebSecretStore } from './secrets';
+import { createWebDatabaseProvider } from './sqlite';
+
+function guardUnload(): Unsubscribe {
+  const preventUnload = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', preventUnload);
+  return () => window.removeEventListener('beforeunload', preventUnload);
+}
+
+export function createWebPlatform(): AppPlatform {
+  return {
+    ...createWebBasePlatform(),
+    ...createWebScanningPlatform(),
+    secrets: createWebSecretStore(),
+    databases: createWebDatabaseProvider(),
+    files: webFileAccess,
+    loadFont,
+    guardUnload,
+    PdfPreview,
+    DatePicker,
+  };
+}

@@ -1,0 +1,5 @@
+import type { ScanningPlatform } from '../types/scanning';
+
+export function createWebScanningPlatform(): ScanningPlatform {
+  return { signalCapture: () => navigator.vibrate?.(40) };
+}
