@@ -1,0 +1,51 @@
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { Platform, Pressable, useWindowDimensions } from 'react-native';
+import Modal from 'react-native-modal';
+import { ColorScope } from '../ColorScope';
+import { OverlayOutlet } from '../OverlayProvider';
+
+/** iOS drops a presentation that starts while another modal is being dismissed. */
+export const MODAL_DISMISSAL_MS = Platform.OS === 'ios' ? 100 : 0;
+
+interface ModalLayerProps {
+  label: string;
+  /** Called for the backdrop, Android's Back and the Escape key. */
+  onClose(): void;
+}
+
+/** A full-screen modal over a dimmed page. It is open for as long as it is mounted. */
+export function ModalLayer({ label, onClose, children }: PropsWithChildren<ModalLayerProps>) {
+  const { width, height } = useWindowDimensions();
+  const [isPresented, setIsPresented] = useState(MODAL_DISMISSAL_MS === 0);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPresented(true), MODAL_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isPresented}
+      animationIn="fadeIn"
+      animationInTiming={120}
+      backdropTransitionInTiming={120}
+      backdropOpacity={0.55}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      onBackButtonPress={onClose}
+      style={{ margin: 0 }}
+    >
+      <ColorScope onAccessibilityEscape={onClose}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="absolute inset-0 web:cursor-default web:outline-none"
+        />
+        {children}
+        <OverlayOutlet />
+      </ColorScope>
+    </Modal>
+  );
+}

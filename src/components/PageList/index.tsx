@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { usePageLayout } from '../Page/pageLayout';
+import { PageColumn } from '../PageColumn';
+
+interface PageListProps<Item> {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  /** Rows are recycled, so they must keep no state of their own. */
+  renderItem(item: Item, index: number): ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyState?: ReactNode;
+  /** The space between rows. */
+  gap?: number;
+}
+
+/** Replaces PageScroll on a page with a long list. */
+export function PageList<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  emptyState,
+  gap = 8,
+}: PageListProps<Item>) {
+  const { paddingBottom } = usePageLayout();
+  return (
+    <FlashList
+      tabIndex={0}
+      data={items}
+      keyExtractor={getKey}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item, index }) => (
+        <PageColumn style={{ paddingBottom: gap }}>{renderItem(item, index)}</PageColumn>
+      )}
+      ListHeaderComponent={
+        <PageColumn className={header ? 'gap-3 py-3' : 'pt-3'}>{header}</PageColumn>
+      }
+      ListEmptyComponent={<PageColumn>{emptyState}</PageColumn>}
+      ListFooterComponent={
+        <PageColumn className="gap-3 pt-1" style={{ paddingBottom }}>
+          {footer}
+        </PageColumn>
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  deleteLearningOutcome,
+  deleteProgramOutcome,
+  listLearningOutcomes,
+  listProgramOutcomes,
+  saveLearningOutcome,
+  saveProgramOutcome,
+} from '../../services/outcomes/outcomes';
+import { useWorkspaceAction } from './useWorkspaceAction';
+import { useWorkspaceQuery } from './useWorkspaceQuery';
+
+export function useProgramOutcomes() {
+  return useWorkspaceQuery({
+    key: ['outcomes', 'program'],
+    kinds: ['programOutcome'],
+    load: listProgramOutcomes,
+  });
+}
+
+export function useLearningOutcomes(courseId: string) {
+  return useWorkspaceQuery({
+    key: ['outcomes', 'learning', courseId],
+    kinds: ['learningOutcome'],
+    load: workspace => listLearningOutcomes(workspace, courseId),
+  });
+}
+
+export function useSaveProgramOutcome() {
+  return useWorkspaceAction(saveProgramOutcome);
+}
+
+export function useDeleteProgramOutcome() {
+  return useWorkspaceAction(deleteProgramOutcome);
+}
+
+export function useSaveLearningOutcome() {
+  return useWorkspaceAction(saveLearningOutcome);
+}
+
+export function useDeleteLearningOutcome() {
+  return useWorkspaceAction(deleteLearningOutcome);
+}

@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { AppServices } from '../services/createAppServices';
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices(): AppServices {
+  const services = useContext(AppServicesContext);
+  if (!services) throw new Error('useAppServices requires an AppServicesContext provider');
+  return services;
+}
+
+export function useSessionState() {
+  return useStore(useAppServices().session.store);
+}
