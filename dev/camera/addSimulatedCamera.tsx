@@ -1,0 +1,5 @@
+import type { AppPlatform } from '../../src/platform/types';
+
+export function addSimulatedCamera(platform: AppPlatform): AppPlatform {
+  return platform;
+}

@@ -1,0 +1,3 @@
+export function ClassroomTools() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { DemoStep } from './demoContext';
+
+export const seedResults: DemoStep = async () => undefined;

@@ -1,0 +1,3 @@
+import { mountDevApp } from './mountDevApp';
+
+mountDevApp();

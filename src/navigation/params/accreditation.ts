@@ -1,0 +1,3 @@
+export type AccreditationParams = {
+  ProgramOutcomes: undefined;
+};

@@ -1,0 +1,4 @@
+export type AttendanceParams = {
+  AttendanceSession: { sessionId: string };
+  AttendanceRegister: { courseId: string };
+};

@@ -1,0 +1,4 @@
+export type BankParams = {
+  NewQuestion: { courseId: string };
+  EditQuestion: { questionId: string };
+};

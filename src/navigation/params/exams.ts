@@ -1,0 +1,4 @@
+export type ExamParams = {
+  NewExam: { courseId: string };
+  Exam: { examId: string };
+};

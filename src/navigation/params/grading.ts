@@ -1,0 +1,6 @@
+export type GradingParams = {
+  ReviewQueue: { examId: string };
+  WrittenMarking: { examId: string };
+  SheetResult: { examId: string; resultId: string };
+  Regrade: { examId: string; itemId?: string };
+};

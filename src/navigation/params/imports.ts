@@ -1,0 +1,5 @@
+export type ImportParams = {
+  Roster: { courseId: string };
+  ImportBank: { courseId: string };
+  CopyCourse: { courseId: string };
+};

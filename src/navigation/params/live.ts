@@ -1,0 +1,3 @@
+export type LiveParams = {
+  Activity: { activityId: string };
+};

@@ -1,0 +1,4 @@
+export type ScanningParams = {
+  Scanner: { examId: string };
+  ImportScans: { examId: string };
+};

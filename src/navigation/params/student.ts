@@ -1,0 +1,3 @@
+export type StudentParams = {
+  Join: undefined;
+};

@@ -1,0 +1,5 @@
+export type SyncParams = {
+  Sync: undefined;
+  Backup: undefined;
+  RestoreWorkspace: undefined;
+};

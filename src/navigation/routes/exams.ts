@@ -1,0 +1,4 @@
+import type { ExamParams } from '../params/exams';
+import type { RouteTable } from './routeTable';
+
+export const examRoutes: RouteTable<ExamParams> = {};

@@ -1,0 +1,4 @@
+import type { GradingParams } from '../params/grading';
+import type { RouteTable } from './routeTable';
+
+export const gradingRoutes: RouteTable<GradingParams> = {};

@@ -1,0 +1,4 @@
+import type { ScanningParams } from '../params/scanning';
+import type { RouteTable } from './routeTable';
+
+export const scanningRoutes: RouteTable<ScanningParams> = {};

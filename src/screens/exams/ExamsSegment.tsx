@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+import type { Course } from '../../domain/course/records';
+
+export const ExamsSegment: ComponentType<{ course: Course }> = () => null;

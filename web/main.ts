@@ -1,0 +1,3 @@
+import { mountInstructorApp } from './mountInstructorApp';
+
+mountInstructorApp();

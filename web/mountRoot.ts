@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import '../global.css';
+import './page.css';
+
+export function mountRoot(app: ReactNode): void {
+  const container = document.getElementById('root');
+  if (!container) throw new Error('The document has no element with id "root"');
+  createRoot(container).render(app);
+}
