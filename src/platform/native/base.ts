@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Linking } from 'react-native';
 import { getUniqueId } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import type { BasePlatform } from '../types/base';
 import { FormScrollView, KeyboardInsetView } from './keyboardViews';
+import { QrScanner } from './QrScanner';
 
 export function createNativeBasePlatform(serverUrl: string): BasePlatform {
   // By default NetInfo polls a third party's host to test reachability.
@@ -21,6 +23,8 @@ export function createNativeBasePlatform(serverUrl: string): BasePlatform {
       activateKeepAwake();
       return deactivateKeepAwake;
     },
+    openSystemSettings: () => Linking.openSettings(),
+    QrScanner,
     FormScrollView,
     KeyboardInsetView,
   };

@@ -10,6 +10,14 @@ export interface KeyValueStore {
 
 export type Unsubscribe = () => void;
 
+export type CameraFailure = 'denied' | 'unavailable';
+
+export interface QrScannerProps {
+  /** Called for every frame that shows a code, so the same `text` arrives repeatedly. */
+  onScan(text: string): void;
+  onFailure(failure: CameraFailure): void;
+}
+
 /** What both the student pages and the instructor's app need from the device. */
 export interface BasePlatform {
   /** The server's origin, with no trailing slash. */
@@ -24,6 +32,10 @@ export interface BasePlatform {
   subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   /** Keeps the display on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
+  /** Opens the app's page in the system settings. Absent in a browser, which has no such link. */
+  openSystemSettings?(): Promise<void>;
+  /** Fills its parent with the rear camera's picture, asking for permission when it mounts. */
+  QrScanner: ComponentType<QrScannerProps>;
   /** A scroll view that keeps the focused field above the keyboard. */
   FormScrollView: ComponentType<ScrollViewProps>;
   /** Fills its parent, less the height of the keyboard. */

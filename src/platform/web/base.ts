@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { ScrollView } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { BasePlatform, KeyValueStore, Unsubscribe } from '../types/base';
+import { QrScanner } from './QrScanner';
 
 const DEVICE_ID_KEY = 'deviceId';
 
@@ -49,6 +50,7 @@ export function createWebBasePlatform(): BasePlatform {
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     subscribeToNetwork,
     keepScreenAwake,
+    QrScanner,
     // A browser moves focused fields above its keyboard by itself.
     FormScrollView: ScrollView,
     KeyboardInsetView: Fragment,
