@@ -7,8 +7,8 @@ import type { BankParams } from './bank';
 import type { CourseParams } from './courses';
 import type { ExamParams } from './exams';
 import type { GradingParams } from './grading';
-import type { ImportParams } from './imports';
 import type { LiveParams } from './live';
+import type { RosterParams } from './roster';
 import type { ScanningParams } from './scanning';
 import type { SettingsParams } from './settings';
 import type { StudentParams } from './student';
@@ -41,8 +41,8 @@ export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } 
   CourseParams &
   ExamParams &
   GradingParams &
-  ImportParams &
   LiveParams &
+  RosterParams &
   ScanningParams &
   SettingsParams &
   StudentParams &

@@ -8,8 +8,8 @@ import { bankRoutes } from './bank';
 import { courseRoutes } from './courses';
 import { examRoutes } from './exams';
 import { gradingRoutes } from './grading';
-import { importRoutes } from './imports';
 import { liveRoutes } from './live';
+import { rosterRoutes } from './roster';
 import type { RouteTable } from './routeTable';
 import { scanningRoutes } from './scanning';
 import { settingsRoutes } from './settings';
@@ -31,7 +31,7 @@ export const signedOutRoutes = { ...welcomeRoutes, ...studentRoutes };
 export const signedInRoutes = {
   ...sessionRoutes,
   ...courseRoutes,
-  ...importRoutes,
+  ...rosterRoutes,
   ...bankRoutes,
   ...examRoutes,
   ...scanningRoutes,

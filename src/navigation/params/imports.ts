@@ -1,5 +1,0 @@
-export type ImportParams = {
-  Roster: { courseId: string };
-  ImportBank: { courseId: string };
-  CopyCourse: { courseId: string };
-};

@@ -1,0 +1,6 @@
+export type RosterParams = {
+  Roster: { courseId: string };
+  ImportRoster: { courseId: string };
+  Gradebook: { examId: string };
+  CopyCourse: { courseId: string };
+};
