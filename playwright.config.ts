@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
+    serviceWorkers: 'block',
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -2,6 +2,7 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import tailwind from 'tailwindcss';
 import { defineConfig, type Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 // Libraries ship their own `.web` files; the app has none.
 const extensions = [
@@ -30,12 +31,33 @@ const workletsPlugin: Plugin = {
   },
 };
 
+const serviceWorkerPlugin = VitePWA({
+  injectRegister: false,
+  manifest: false,
+  workbox: {
+    globPatterns: ['**/*'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    // Online, a page comes from the server, so that it always matches the API's version.
+    directoryIndex: null,
+    navigateFallback: null,
+    runtimeCaching: [
+      {
+        urlPattern: ({ request }) => request.mode === 'navigate',
+        handler: 'NetworkOnly',
+        options: { precacheFallback: { fallbackURL: '/index.html' } },
+      },
+    ],
+  },
+});
+
 export default defineConfig(({ mode }) => {
   const define = { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') };
   const moduleTypes = { '.js': 'jsx' } as const;
   return {
     root: 'web',
-    plugins: [workletsPlugin, react({ jsxImportSource: 'nativewind' })],
+    plugins: [workletsPlugin, react({ jsxImportSource: 'nativewind' }), serviceWorkerPlugin],
     define,
     css: { postcss: { plugins: [tailwind()] } },
     resolve: {

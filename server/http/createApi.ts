@@ -17,8 +17,18 @@ function getLanguage(request: RequestContext) {
   return resolveLanguage(request.req.header('Accept-Language'));
 }
 
+function sendJson(request: RequestContext, value: object, status: 200 | Refusal['status']) {
+  const body = JSON.stringify(value);
+  return request.body(body, status, {
+    'Cache-Control': 'no-store',
+    'Content-Type': 'application/json',
+    // Lets the compression middleware skip small responses.
+    'Content-Length': String(Buffer.byteLength(body)),
+  });
+}
+
 function sendRefusal(request: RequestContext, { code, status, messages }: Refusal) {
-  return request.json({ code, message: messages[getLanguage(request)] }, status);
+  return sendJson(request, { code, message: messages[getLanguage(request)] }, status);
 }
 
 function getIpAddress(request: RequestContext, trustedProxyCount: number): string {
@@ -65,7 +75,7 @@ export function createApi(routes: readonly Route[], context: ServerContext) {
         language: getLanguage(request),
         ipAddress: getIpAddress(request, context.trustedProxyCount),
       });
-      return request.json(endpoint.output.parse(output), 200, { 'Cache-Control': 'no-store' });
+      return sendJson(request, endpoint.output.parse(output), 200);
     });
   }
 
