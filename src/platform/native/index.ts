@@ -1,10 +1,14 @@
 import type { AppPlatform } from '../types';
 import { createNativeBasePlatform } from './base';
+import { nativeCipher } from './cipher';
+import { createCrashlyticsReporter } from './crashReporter';
 import { sqlCipherDatabaseProvider } from './databases';
 import { DatePicker } from './DatePicker';
+import { keychainDeviceLock } from './deviceLock';
 import { nativeFileAccess } from './files';
 import { deleteTemporaryFiles } from './fileSystem';
 import { loadFont } from './loadFont';
+import { notifeeNotifier } from './notifier';
 import { PdfPreview } from './PdfPreview';
 import { createNativeScanningPlatform } from './scanning';
 import { keychainSecretStore } from './secrets';
@@ -19,6 +23,10 @@ export function createNativePlatform(serverUrl: string): AppPlatform {
     databases: sqlCipherDatabaseProvider,
     files: nativeFileAccess,
     loadFont,
+    cipher: nativeCipher,
+    notifier: notifeeNotifier,
+    crashReporter: createCrashlyticsReporter(),
+    deviceLock: keychainDeviceLock,
     PdfPreview,
     DatePicker,
   };

@@ -1,6 +1,10 @@
 import type { ComponentType } from 'react';
 import type { BasePlatform, KeyValueStore, Unsubscribe } from './base';
+import type { Billing } from './billing';
+import type { Cipher } from './cipher';
 import type { FileAccess, FontLoader, PdfPreviewProps } from './files';
+import type { Notifier } from './notifier';
+import type { CrashReporter, DeviceLock } from './privacy';
 import type { ScanningPlatform } from './scanning';
 import type { DatabaseProvider } from './storage';
 
@@ -18,6 +22,14 @@ export interface AppPlatform extends BasePlatform, ScanningPlatform {
   databases: DatabaseProvider;
   files: FileAccess;
   loadFont: FontLoader;
+  cipher: Cipher;
+  notifier: Notifier;
+  /** Without it, the plan page says how to get Pro from the server's operator. */
+  billing?: Billing;
+  /** Without it, Settings does not offer crash reports. */
+  crashReporter?: CrashReporter;
+  /** Without it, Settings does not offer the app lock. */
+  deviceLock?: DeviceLock;
   /** Asks before the page unloads, until the returned function is called. Browser only. */
   guardUnload?(): Unsubscribe;
   PdfPreview: ComponentType<PdfPreviewProps>;

@@ -1,9 +1,11 @@
 import type { AppPlatform } from '../types';
 import type { Unsubscribe } from '../types/base';
 import { createWebBasePlatform } from './base';
+import { webCipher } from './cipher';
 import { DatePicker } from './DatePicker';
 import { webFileAccess } from './files';
 import { loadFont } from './loadFont';
+import { createWebNotifier } from './notifier';
 import { PdfPreview } from './PdfPreview';
 import { createWebScanningPlatform } from './scanning';
 import { createWebSecretStore } from './secrets';
@@ -23,6 +25,8 @@ export function createWebPlatform(): AppPlatform {
     databases: createWebDatabaseProvider(),
     files: webFileAccess,
     loadFont,
+    cipher: webCipher,
+    notifier: createWebNotifier(),
     guardUnload,
     PdfPreview,
     DatePicker,
