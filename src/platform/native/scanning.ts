@@ -1,6 +1,7 @@
 import { Vibration } from 'react-native';
 import type { ScanningPlatform } from '../types/scanning';
+import { nativeImageCodec } from './imageCodec';
 
 export function createNativeScanningPlatform(): ScanningPlatform {
-  return { signalCapture: () => Vibration.vibrate(40) };
+  return { images: nativeImageCodec, signalCapture: () => Vibration.vibrate(40) };
 }

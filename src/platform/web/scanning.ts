@@ -1,5 +1,6 @@
 import type { ScanningPlatform } from '../types/scanning';
+import { webImageCodec } from './imageCodec';
 
 export function createWebScanningPlatform(): ScanningPlatform {
-  return { signalCapture: () => navigator.vibrate?.(40) };
+  return { images: webImageCodec, signalCapture: () => navigator.vibrate?.(40) };
 }
