@@ -1,0 +1,3 @@
+export async function loadLottieView() {
+  return (await import('lottie-react-native')).default;
+}
