@@ -1,8 +1,8 @@
 import type { ExamRecord } from '../workspace/record';
+import type { SheetLayout } from './layout';
 
-export interface SheetLayoutRecord extends ExamRecord {
-  generationId: string;
-}
+/** Written once, when the layout is first exported. */
+export interface SheetLayoutRecord extends ExamRecord, SheetLayout {}
 
 export interface SheetRecords {
   sheetLayout: SheetLayoutRecord;
