@@ -13,5 +13,5 @@ interface DifficultyTagProps {
 export function DifficultyTag({ question, statistics }: DifficultyTagProps) {
   const { t } = useLocale();
   const { level } = rateDifficulty(question, statistics);
-  return <Tag label={t(`analysis.difficulty.${level}`)} tone={LEVEL_TONES[level]} />;
+  return <Tag label={t(`questions.difficulty.${level}`)} tone={LEVEL_TONES[level]} />;
 }

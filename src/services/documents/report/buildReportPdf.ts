@@ -1,0 +1,93 @@
+import { formatDay } from '../../../i18n/formatDates';
+import type { DocumentContext } from '../documentContext';
+import type { PdfCanvas } from '../pdf/createCanvas';
+import { createPdfDocument } from '../pdf/createPdfDocument';
+import { type Band, COLORS, type Frame } from './band';
+import { layOutBars, layOutFigures, layOutHistogram } from './chartBands';
+import { paginateBands } from './paginateBands';
+import { layOutTable } from './tableBands';
+import { layOutHeading, layOutParagraph, layOutTitle } from './textBands';
+import type { Report, ReportBlock } from './types';
+
+const PAGE_MARGIN = 42;
+const FOOTER_HEIGHT = 16;
+const BLOCK_GAP = 10;
+const GAP_AFTER_HEADING = 6;
+
+function layOutBlock(frame: Frame, block: Exclude<ReportBlock, { kind: 'pageBreak' }>): Band[] {
+  switch (block.kind) {
+    case 'heading':
+      return [layOutHeading(frame, block.text, block.level ?? 1)];
+    case 'paragraph':
+      return layOutParagraph(frame, block.text, block.tone);
+    case 'figures':
+      return [layOutFigures(frame, block.figures)];
+    case 'table':
+      return layOutTable(frame, block.columns, block.rows);
+    case 'bars':
+      return layOutBars(frame, block.bars);
+    case 'histogram':
+      return [layOutHistogram(frame, block.bins)];
+  }
+}
+
+/** Returns the bands of each section. A section starts on a new page. */
+function layOutSections(frame: Frame, report: Report, institution: string): Band[][] {
+  const sections = [[layOutTitle(frame, report, institution)]];
+  report.blocks.forEach((block, blockIndex) => {
+    if (block.kind === 'pageBreak') {
+      sections.push([]);
+      return;
+    }
+    const followsHeading = report.blocks[blockIndex - 1]?.kind === 'heading';
+    const marginTop = followsHeading ? GAP_AFTER_HEADING : BLOCK_GAP;
+    layOutBlock(frame, block).forEach((band, index) =>
+      sections[sections.length - 1].push(index === 0 ? { marginTop, ...band } : band),
+    );
+  });
+  return sections;
+}
+
+function drawFooter(canvas: PdfCanvas, frame: Frame, y: number, [left, right]: [string, string]) {
+  const style = { size: 7.5, color: COLORS.muted, y };
+  const x = frame.left + frame.width;
+  const rightWidth = canvas.drawText(right, { ...style, x, align: 'right' });
+  canvas.drawText(left, { ...style, x: frame.left, maxWidth: frame.width - rightWidth - 24 });
+}
+
+/** Starts a PDF to which reports are appended. Each has its own title and page numbers. */
+export async function createReportWriter(
+  context: DocumentContext,
+  { title, orientation }: Pick<Report, 'title' | 'orientation'>,
+) {
+  const pdf = await createPdfDocument(context, { title, orientation });
+  const frame = { ...pdf, left: PAGE_MARGIN, width: pdf.pageSize.width - 2 * PAGE_MARGIN };
+  const contentHeight = pdf.pageSize.height - 2 * PAGE_MARGIN - FOOTER_HEIGHT;
+  const footerY = pdf.pageSize.height - PAGE_MARGIN + FOOTER_HEIGHT / 2;
+  const date = formatDay(context.now, context.language);
+
+  async function appendReport(report: Report, reportProgress = context.reportProgress) {
+    const pages = layOutSections(frame, report, context.institution).flatMap(bands =>
+      paginateBands(bands, contentHeight),
+    );
+    const runningTitle = [report.title, report.subtitle].filter(Boolean).join(' · ');
+    for (const [index, bands] of pages.entries()) {
+      await reportProgress(index, pages.length);
+      const canvas = pdf.addPage();
+      for (const { band, top } of bands) band.draw(canvas, PAGE_MARGIN + top);
+      const pageText = context.t('analysis.pdf.page', { page: index + 1, total: pages.length });
+      drawFooter(canvas, frame, footerY, [runningTitle, `${date} · ${pageText}`]);
+    }
+  }
+
+  return { appendReport, save: pdf.save };
+}
+
+export async function buildReportPdf(
+  context: DocumentContext,
+  report: Report,
+): Promise<Uint8Array> {
+  const writer = await createReportWriter(context, report);
+  await writer.appendReport(report);
+  return writer.save();
+}
