@@ -1,8 +1,10 @@
-import type { QuestionContent, QuestionTags } from '../bank/records';
+import type { Difficulty, QuestionContent, QuestionTags, QuestionType } from '../bank/records';
 import type { CourseRecord, ExamRecord } from '../workspace/record';
 
 export const BOOKLET_LETTERS = ['A', 'B', 'C', 'D'] as const;
 export type BookletLetter = (typeof BOOKLET_LETTERS)[number];
+
+export const MAX_EXAM_QUESTION_COUNT = 200;
 
 export interface Exam extends CourseRecord {
   name: string;
@@ -45,7 +47,49 @@ export interface ExamGeneration extends ExamRecord {
   exportedAt: number | null;
 }
 
+export type GenerationContent = Pick<ExamGeneration, 'items' | 'booklets'>;
+
+/** A question matches when it meets every criterion that is not null. */
+export interface RuleCriteria {
+  topic: string | null;
+  week: number | null;
+  outcomeId: string | null;
+  difficulty: Difficulty | null;
+  type: QuestionType | null;
+}
+
+export interface SelectionRule extends RuleCriteria {
+  count: number;
+}
+
+/** How an exam is drawn from the bank. Both modes keep their input, so switching loses nothing. */
+export interface Blueprint {
+  mode: 'rules' | 'manual';
+  rules: SelectionRule[];
+  /** Rules draw no question that these exams use. */
+  avoidedExamIds: string[];
+  pickedQuestionIds: string[];
+  shufflesOptions: boolean;
+}
+
+export interface PaperSettings {
+  durationMinutes: number | null;
+  /** Null prints the standard instructions in the app's language. */
+  instructions: string | null;
+  columnCount: 1 | 2;
+}
+
+export const DEFAULT_PAPER_SETTINGS: PaperSettings = {
+  durationMinutes: null,
+  instructions: null,
+  columnCount: 2,
+};
+
 export interface ExamRecords {
   exam: Exam;
   examGeneration: ExamGeneration;
+  /** Its id is the exam's id. A key-only exam has none. */
+  examBlueprint: ExamRecord & { blueprint: Blueprint };
+  /** Its id is the exam's id. */
+  examPaper: ExamRecord & { settings: PaperSettings };
 }

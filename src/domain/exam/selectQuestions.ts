@@ -1,0 +1,53 @@
+import type { Question, QuestionType } from '../bank/records';
+import { indexBy, sumBy } from '../common/collections';
+import { type RandomSource, shuffleItems } from '../common/random';
+import type { Result } from '../common/result';
+import { excludeExams, findMatchingQuestions, type QuestionPool } from './blueprint';
+import { matchDemands, type Shortage } from './matchDemands';
+import { type Blueprint, MAX_EXAM_QUESTION_COUNT } from './records';
+
+const TYPE_ORDER: QuestionType[] = ['mc', 'tf', 'short'];
+
+export type SelectionFailure =
+  | { cause: 'noQuestions' | 'tooManyQuestions' }
+  /** The `indexes` of a shortage index the blueprint's rules. */
+  | { cause: 'shortage'; shortages: Shortage[] };
+
+export type Selection = Result<Question[], SelectionFailure>;
+
+function checkQuestionCount(questionCount: number): Selection | null {
+  if (questionCount === 0) return { ok: false, cause: 'noQuestions' };
+  return questionCount > MAX_EXAM_QUESTION_COUNT ? { ok: false, cause: 'tooManyQuestions' } : null;
+}
+
+function selectByRules(pool: QuestionPool, blueprint: Blueprint, random: RandomSource): Selection {
+  const allowedPool = excludeExams(pool, blueprint.avoidedExamIds);
+  const shuffledPool = { ...allowedPool, questions: shuffleItems(allowedPool.questions, random) };
+  const { matched, shortages } = matchDemands(
+    blueprint.rules.map(rule => ({
+      count: rule.count,
+      candidates: findMatchingQuestions(shuffledPool, rule),
+    })),
+  );
+  if (shortages.length > 0) return { ok: false, cause: 'shortage', shortages };
+  const questions = shuffleItems(matched, random);
+  return {
+    ok: true,
+    value: TYPE_ORDER.flatMap(type => questions.filter(question => question.type === type)),
+  };
+}
+
+/** Chooses an exam's questions. It succeeds whenever some choice meets every rule. */
+export function selectQuestions(
+  pool: QuestionPool,
+  blueprint: Blueprint,
+  random: RandomSource,
+): Selection {
+  if (blueprint.mode === 'rules') {
+    const requestedCount = sumBy(blueprint.rules, rule => rule.count);
+    return checkQuestionCount(requestedCount) ?? selectByRules(pool, blueprint, random);
+  }
+  const questionsById = indexBy(pool.questions, question => question.id);
+  const questions = blueprint.pickedQuestionIds.flatMap(id => questionsById.get(id) ?? []);
+  return checkQuestionCount(questions.length) ?? { ok: true, value: questions };
+}
