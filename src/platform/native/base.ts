@@ -6,6 +6,7 @@ import { getUniqueId } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import type { BasePlatform } from '../types/base';
 import { FormScrollView, KeyboardInsetView } from './keyboardViews';
+import { loadLottieView } from './loadLottieView';
 import { QrScanner } from './QrScanner';
 
 export function createNativeBasePlatform(serverUrl: string): BasePlatform {
@@ -24,6 +25,7 @@ export function createNativeBasePlatform(serverUrl: string): BasePlatform {
       return deactivateKeepAwake;
     },
     openSystemSettings: () => Linking.openSettings(),
+    loadLottieView,
     QrScanner,
     FormScrollView,
     KeyboardInsetView,

@@ -1,3 +1,4 @@
+import type { LottieViewProps } from 'lottie-react-native';
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
@@ -34,6 +35,8 @@ export interface BasePlatform {
   keepScreenAwake(): Unsubscribe;
   /** Opens the app's page in the system settings. Absent in a browser, which has no such link. */
   openSystemSettings?(): Promise<void>;
+  /** Asynchronous, because a browser downloads the player on first use. */
+  loadLottieView(): Promise<ComponentType<LottieViewProps>>;
   /** Fills its parent with the rear camera's picture, asking for permission when it mounts. */
   QrScanner: ComponentType<QrScannerProps>;
   /** A scroll view that keeps the focused field above the keyboard. */

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { ScrollView } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { BasePlatform, KeyValueStore, Unsubscribe } from '../types/base';
+import { loadLottieView } from './loadLottieView';
 import { QrScanner } from './QrScanner';
 
 const DEVICE_ID_KEY = 'deviceId';
@@ -50,6 +51,7 @@ export function createWebBasePlatform(): BasePlatform {
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     subscribeToNetwork,
     keepScreenAwake,
+    loadLottieView,
     QrScanner,
     // A browser moves focused fields above its keyboard by itself.
     FormScrollView: ScrollView,
