@@ -1,8 +1,11 @@
 import type { Points } from '../common/points';
 import type { CourseRecord } from '../workspace/record';
 
-export type QuestionType = 'mc' | 'tf' | 'short';
-export type Difficulty = 'easy' | 'medium' | 'hard';
+export const QUESTION_TYPES = ['mc', 'tf', 'short'] as const;
+export type QuestionType = (typeof QUESTION_TYPES)[number];
+
+export const DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
+export type Difficulty = (typeof DIFFICULTIES)[number];
 
 /** What is asked and what counts as right. `stem` and `options` are rich-text markup. */
 export interface QuestionContent {
