@@ -10,15 +10,46 @@ export type SheetAnswer =
   /** The page that holds this question has not been scanned. */
   | { kind: 'missing' };
 
+/** A doubt that arose when the sheet was read. `mixedBooklets` means that its pages disagree. */
+export type ReadingDoubt = 'unclearNumber' | 'unclearBooklet' | 'unlikelyBooklet' | 'mixedBooklets';
+
+export interface ScannedPage {
+  layoutId: string;
+  pageIndex: number;
+  /** The indexes in `answers` of the questions on this page. */
+  answerIndexes: number[];
+  /** An upright JPEG that covers exactly the layout's page. */
+  fileId: string;
+  /** A hash of the picture, by which a file that is imported twice is recognized. */
+  checksum: string;
+  /** False for a named sheet, whose number was printed. */
+  isHandFilled: boolean;
+}
+
+export type ResultChange =
+  | { kind: 'answer'; answerIndex: number; before: SheetAnswer; after: SheetAnswer }
+  | { kind: 'number'; before: string; after: string }
+  | { kind: 'booklet'; before: BookletLetter | null; after: BookletLetter }
+  | { kind: 'rescan' };
+
+export type HistoryEntry = ResultChange & { changedAt: number };
+
 /** One student's marks. The score is never stored: `scoreResult` derives it. */
 export interface SheetResult extends ExamRecord {
   generationId: string;
   studentNumber: string;
   booklet: BookletLetter | null;
-  /** True while the student number or the booklet has an unreviewed doubt. */
+  /** True while `readingDoubts` is not empty. Both are set by `withReadingDoubts`. */
   identityNeedsReview: boolean;
+  readingDoubts: ReadingDoubt[];
+  /** True for a scanned number until the instructor confirms it. It must then match the roster. */
+  isNumberUnconfirmed: boolean;
   /** In the printed order of the booklet. */
   answers: SheetAnswer[];
+  /** Empty when the answers were typed. */
+  pages: ScannedPage[];
+  /** Corrections, oldest first. */
+  history: HistoryEntry[];
   createdAt: number;
 }
 

@@ -1,0 +1,37 @@
+import type { GradedResult, IdentityDoubt } from './gradeExam';
+import type { ReadingDoubt, SheetResult } from './records';
+
+const BOOKLET_DOUBTS = ['unclearBooklet', 'mixedBooklets', 'unlikelyBooklet'] as const;
+const NUMBER_DOUBTS = ['unclearNumber', 'numberClash', 'unknownNumber', 'markedAbsent'] as const;
+
+export type BookletDoubt = (typeof BOOKLET_DOUBTS)[number];
+export type NumberDoubt = (typeof NUMBER_DOUBTS)[number];
+
+/** Returns the doubt to resolve first. */
+export function findNumberDoubt(doubts: readonly IdentityDoubt[]): NumberDoubt | undefined {
+  return NUMBER_DOUBTS.find(doubt => doubts.includes(doubt));
+}
+
+export function findBookletDoubt(doubts: readonly IdentityDoubt[]): BookletDoubt | undefined {
+  return BOOKLET_DOUBTS.find(doubt => doubts.includes(doubt));
+}
+
+export function withReadingDoubts(
+  result: SheetResult,
+  doubts: readonly ReadingDoubt[],
+): SheetResult {
+  return { ...result, readingDoubts: [...new Set(doubts)], identityNeedsReview: doubts.length > 0 };
+}
+
+export function needsReview({ score }: GradedResult): boolean {
+  return score.incompleteReasons.includes('unreviewedDoubt');
+}
+
+/** Omits voided and credited questions, whose marks cannot change the score. */
+export function listDoubtfulAnswerIndexes({ result, score }: GradedResult): number[] {
+  return result.answers.flatMap((answer, answerIndex) => {
+    if (answer.kind !== 'bubbles' || !answer.needsReview) return [];
+    const entry = score.answers.at(answerIndex)?.entry;
+    return entry?.isVoided || entry?.isCreditedToAll ? [] : [answerIndex];
+  });
+}

@@ -1,0 +1,128 @@
+import { withReadingDoubts } from './doubts';
+import { getNormalizedNumber } from './gradeExam';
+import type { ReadingDoubt, SheetAnswer, SheetResult } from './records';
+
+const MISSING_ANSWER: SheetAnswer = { kind: 'missing' };
+
+/** The id is derived, so that two devices that grade one student write the same record. */
+export function getExamStudentId(record: { examId: string; studentNumber: string }): string {
+  return `${record.examId}:${getNormalizedNumber(record)}`;
+}
+
+export function hasClearNumber(result: SheetResult): boolean {
+  return !result.readingDoubts.includes('unclearNumber');
+}
+
+/** True when the two hold different pages of one generation's sheet. */
+export function canJoinResults(first: SheetResult, second: SheetResult): boolean {
+  return (
+    first.generationId === second.generationId &&
+    first.answers.every(
+      (answer, index) => answer.kind === 'missing' || second.answers[index].kind === 'missing',
+    )
+  );
+}
+
+function overlayPages(base: SheetResult, added: SheetResult): SheetResult {
+  const keptPages = base.pages.filter(
+    page => !added.pages.some(({ pageIndex }) => pageIndex === page.pageIndex),
+  );
+  const bookletSources = [base, added].filter(result => result.booklet !== null);
+  const doubts: ReadingDoubt[] = bookletSources.flatMap(result => result.readingDoubts);
+  if (bookletSources.length === 0) doubts.push('unclearBooklet');
+  if (bookletSources.length === 2 && base.booklet !== added.booklet) doubts.push('mixedBooklets');
+  return withReadingDoubts(
+    {
+      ...base,
+      booklet: base.booklet ?? added.booklet,
+      isNumberUnconfirmed: base.isNumberUnconfirmed && added.isNumberUnconfirmed,
+      answers: added.answers.map((answer, index) =>
+        answer.kind === 'missing' ? base.answers[index] : answer,
+      ),
+      pages: [...keptPages, ...added.pages].sort(
+        (first, second) => first.pageIndex - second.pageIndex,
+      ),
+      history: [...base.history, ...added.history],
+    },
+    doubts,
+  );
+}
+
+/**
+ * Takes all of an exam's results that have one student number. Those whose number is clear become
+ * one result with the derived id, unless two of them cover the same question: that clash is left
+ * for the instructor.
+ */
+export function settleResults(results: readonly SheetResult[]): SheetResult[] {
+  const clearResults = results.filter(hasClearNumber);
+  const hasClash = clearResults.some((result, index) =>
+    clearResults.slice(index + 1).some(other => !canJoinResults(result, other)),
+  );
+  if (hasClash || clearResults.length === 0) return [...results];
+  const joined = clearResults.reduce(overlayPages);
+  const id = getExamStudentId(joined);
+  return [
+    joined.id === id ? joined : { ...joined, id },
+    ...results.filter(result => !hasClearNumber(result)),
+  ];
+}
+
+/** Returns the saved results that `draft` would clash with. */
+export function findClashingResults(
+  results: readonly SheetResult[],
+  draft: SheetResult,
+): SheetResult[] {
+  if (!hasClearNumber(draft)) return [];
+  const number = getNormalizedNumber(draft);
+  return results.filter(
+    result =>
+      result.id !== draft.id &&
+      getNormalizedNumber(result) === number &&
+      !canJoinResults(result, draft),
+  );
+}
+
+/** Replaces what `rescan` covers. Other pages of the `earlier` result are kept. */
+export function replaceResult(earlier: SheetResult, rescan: SheetResult, now: number): SheetResult {
+  const hasOtherPages =
+    earlier.generationId === rescan.generationId &&
+    rescan.answers.some(
+      (answer, index) => answer.kind === 'missing' && earlier.answers[index].kind !== 'missing',
+    );
+  return {
+    ...(hasOtherPages ? overlayPages(earlier, rescan) : rescan),
+    history: [...earlier.history, { kind: 'rescan', changedAt: now }, ...rescan.history],
+  };
+}
+
+/** Moves a page that belongs to another student into a result of its own, which has no number. */
+export function detachPage(
+  result: SheetResult,
+  pageIndex: number,
+  detachedId: string,
+): { remaining: SheetResult; detached: SheetResult } {
+  const detachedPages = result.pages.filter(page => page.pageIndex === pageIndex);
+  const detachedIndexes = new Set(detachedPages.flatMap(page => page.answerIndexes));
+  const selectAnswers = (isDetached: boolean) =>
+    result.answers.map((answer, index) =>
+      detachedIndexes.has(index) === isDetached ? answer : MISSING_ANSWER,
+    );
+  return {
+    remaining: {
+      ...result,
+      answers: selectAnswers(false),
+      pages: result.pages.filter(page => page.pageIndex !== pageIndex),
+    },
+    detached: withReadingDoubts(
+      {
+        ...result,
+        id: detachedId,
+        studentNumber: '',
+        answers: selectAnswers(true),
+        pages: detachedPages,
+        history: [],
+      },
+      [...result.readingDoubts, 'unclearNumber'],
+    ),
+  };
+}

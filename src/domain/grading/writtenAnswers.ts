@@ -1,0 +1,43 @@
+import type { Points } from '../common/points';
+import { sortByText } from '../common/text';
+import type { ExamItem } from '../exam/records';
+import type { GradedExam, GradedResult } from './gradeExam';
+
+export interface WrittenAnswer {
+  gradedResult: GradedResult;
+  answerIndex: number;
+  awardedPoints: Points | null;
+}
+
+export interface WrittenQuestion {
+  item: ExamItem;
+  /** Across all booklets, in order of student number. */
+  answers: WrittenAnswer[];
+  unmarkedCount: number;
+}
+
+/** Groups written answers by question. Voided and credited questions need no marking. */
+export function listWrittenQuestions({
+  generations,
+  gradedResults,
+}: GradedExam): WrittenQuestion[] {
+  const questionsByItemId = new Map<string, WrittenQuestion>();
+  for (const item of generations.flatMap(generation => generation.items)) {
+    questionsByItemId.set(item.id, { item, answers: [], unmarkedCount: 0 });
+  }
+  const sortedResults = sortByText(
+    gradedResults,
+    ({ result }) => `${result.studentNumber} ${result.id}`,
+  );
+  for (const gradedResult of sortedResults) {
+    gradedResult.score.answers.forEach(({ entry }, answerIndex) => {
+      const answer = gradedResult.result.answers[answerIndex];
+      if (answer.kind !== 'written' || entry.isVoided || entry.isCreditedToAll) return;
+      const question = questionsByItemId.get(entry.item.id);
+      if (!question) return;
+      question.answers.push({ gradedResult, answerIndex, awardedPoints: answer.awardedPoints });
+      if (answer.awardedPoints === null) question.unmarkedCount++;
+    });
+  }
+  return [...questionsByItemId.values()].filter(question => question.answers.length > 0);
+}

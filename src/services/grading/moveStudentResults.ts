@@ -1,0 +1,53 @@
+import { groupBy } from '../../domain/common/collections';
+import { normalizeStudentNumber } from '../../domain/course/studentNumber';
+import { applyEdit } from '../../domain/grading/editResult';
+import { getNormalizedNumber } from '../../domain/grading/gradeExam';
+import { getExamStudentId } from '../../domain/grading/joinResults';
+import { UserFacingError } from '../userFacingError';
+import type { Workspace } from '../workspace/createWorkspace';
+import type { Transaction } from '../workspace/transaction';
+import { writeResults } from './writeResults';
+
+interface NumberChange {
+  courseId: string;
+  fromNumber: string;
+  toNumber: string;
+}
+
+function selectByNumber<Record extends { studentNumber: string }>(
+  records: Record[],
+  number: string,
+) {
+  return records.filter(record => getNormalizedNumber(record) === normalizeStudentNumber(number));
+}
+
+/** Moves a student's results and absences in every exam of a course to a corrected number. */
+export async function moveStudentResults(
+  workspace: Workspace,
+  transaction: Transaction,
+  { courseId, fromNumber, toNumber }: NumberChange,
+): Promise<void> {
+  if (normalizeStudentNumber(fromNumber) === normalizeStudentNumber(toNumber)) return;
+
+  const absences = await workspace.listRecords('examAbsence', { courseId });
+  for (const absence of selectByNumber(absences, fromNumber)) {
+    const moved = { ...absence, studentNumber: toNumber };
+    transaction.deleteRecord('examAbsence', absence.id);
+    transaction.putRecord('examAbsence', { ...moved, id: getExamStudentId(moved) });
+  }
+
+  const results = await workspace.listRecords('sheetResult', { courseId });
+  for (const [examId, existing] of groupBy(results, result => result.examId)) {
+    const removed = selectByNumber(existing, fromNumber);
+    if (removed.length === 0) continue;
+    if (selectByNumber(existing, toNumber).length > 0) {
+      const exam = (await workspace.getRecord('exam', examId))?.name ?? '';
+      throw new UserFacingError('grading.errors.bothNumbersGraded', { fromNumber, toNumber, exam });
+    }
+    const added = removed.map(result => ({
+      ...applyEdit(result, { kind: 'number', studentNumber: toNumber }, workspace.clock.now()),
+      id: workspace.createId(),
+    }));
+    writeResults(transaction, { existing, removed, added });
+  }
+}
