@@ -1,7 +1,7 @@
 import { indexBy } from '../common/collections';
 import { OPTION_LETTERS } from '../common/optionLetters';
 import type { Result } from '../common/result';
-import type { ExamGeneration } from '../exam/records';
+import type { ExamGeneration, ExamItem } from '../exam/records';
 import type { PaperSize } from '../settings/records';
 import { createBox, PAPER_DIMENSIONS } from './builder/dimensions';
 import { layOutAnswers } from './builder/layOutAnswers';
@@ -16,8 +16,10 @@ const CONTENT_BOTTOM_MARGIN = 23;
 const SECTION_GAP = 6;
 const TRUE_FALSE_VALUES = ['T', 'F'];
 
-export interface SheetLayoutRequest {
-  generation: Pick<ExamGeneration, 'id' | 'examId' | 'items' | 'booklets'>;
+interface SheetLayoutRequest {
+  generation: Pick<ExamGeneration, 'id' | 'examId' | 'booklets'> & {
+    items: Pick<ExamItem, 'id' | 'type' | 'optionCount'>[];
+  };
   /** The roster's numbers. With none, the grid takes the longest number that the app accepts. */
   studentNumbers: readonly string[];
   paperSize: PaperSize;
@@ -61,6 +63,7 @@ export function buildSheetLayout({
     formatVersion: SHEET_FORMAT_VERSION,
     examId: generation.examId,
     generationId: generation.id,
+    paperSize,
     width,
     height,
     markers: createMarkers(width, height),

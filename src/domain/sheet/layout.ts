@@ -1,4 +1,5 @@
 import type { BookletLetter } from '../exam/records';
+import type { PaperSize } from '../settings/records';
 
 /** Lengths on a page are millimetres from its top left corner; in an image they are pixels. */
 export interface Point {
@@ -69,6 +70,7 @@ export interface SheetLayout extends SheetTags {
   formatVersion: number;
   examId: string;
   generationId: string;
+  paperSize: PaperSize;
   width: number;
   height: number;
   /** Top left, top right, bottom right, bottom left. */
@@ -81,6 +83,16 @@ export interface SheetLayout extends SheetTags {
 /** A marker is a black disc in a white ring in a black ring. Radii are fractions of the outer one. */
 export const MARKER_CORE_RATIO = 0.44;
 export const MARKER_GAP_RATIO = 0.73;
+
+/** The discs that make up `marker`, in painting order. */
+export function listMarkerDiscs({ x, y, size }: Marker) {
+  return [1, MARKER_GAP_RATIO, MARKER_CORE_RATIO].map(ratio => ({
+    x,
+    y,
+    radius: (size / 2) * ratio,
+    isBlack: ratio !== MARKER_GAP_RATIO,
+  }));
+}
 
 /** The areas to mask so that a page does not identify its student. */
 export function listIdentityAreas(page: SheetPage): Box[] {

@@ -1,0 +1,63 @@
+import type { RosterEntry } from '../../../domain/course/roster';
+import type { DocumentContext } from '../documentContext';
+import { createPdfDocument } from '../pdf/createPdfDocument';
+import type { PdfForm } from '../pdf/types';
+import { addSignatureList } from './addSignatureList';
+import { drawInstructions } from './drawInstructions';
+import { drawSheetPage } from './drawSheetPage';
+import { createUnitDisc, drawStudentIdentity } from './drawStudentIdentity';
+import { addMillimetrePage, type SheetDocument, type SheetSource } from './sheetDocument';
+
+export interface SheetSelection {
+  /** Each gets a named page set, with booklets alternating in this order. */
+  students: readonly RosterEntry[];
+  blankCount: number;
+  hasSignatureList: boolean;
+}
+
+export const ONE_BLANK_SHEET: SheetSelection = {
+  students: [],
+  blankCount: 1,
+  hasSignatureList: false,
+};
+
+function createInstructionsForm(sheet: SheetDocument, isNamed: boolean): PdfForm {
+  return sheet.pdf.createForm(sheet.layout, canvas => drawInstructions(canvas, sheet, isNamed));
+}
+
+/** Builds the named sheets, then the blank ones, then the signature list. */
+export async function buildSheetPdf(
+  context: DocumentContext,
+  source: SheetSource,
+  { students, blankCount, hasSignatureList }: SheetSelection,
+): Promise<Uint8Array> {
+  const { course, exam, layout } = source;
+  const { bookletLetters, pages, paperSize } = layout;
+  const pdf = await createPdfDocument(context, { title: `${course.code} ${exam.name}`, paperSize });
+  const sheet = { ...source, context, pdf };
+  const pageForms = pages.map((_, pageIndex) =>
+    pdf.createForm(layout, canvas => drawSheetPage(canvas, sheet, pageIndex)),
+  );
+  const namedInstructions = createInstructionsForm(sheet, true);
+  const blankInstructions = createInstructionsForm(sheet, false);
+  const unitDisc = createUnitDisc(pdf);
+
+  const assignedStudents = students.map((student, index) => ({
+    ...student,
+    booklet: bookletLetters[index % bookletLetters.length],
+  }));
+  const sheetCount = students.length + blankCount;
+  for (let sheetIndex = 0; sheetIndex < sheetCount; sheetIndex++) {
+    const student = assignedStudents.at(sheetIndex);
+    pages.forEach((page, pageIndex) =>
+      addMillimetrePage(pdf, canvas => {
+        canvas.drawForm(pageForms[pageIndex]);
+        canvas.drawForm(student ? namedInstructions : blankInstructions);
+        if (student) drawStudentIdentity(canvas, { pdf, unitDisc }, page, student);
+      }),
+    );
+    await context.reportProgress(sheetIndex + 1, sheetCount);
+  }
+  if (hasSignatureList) addSignatureList(sheet, assignedStudents);
+  return pdf.save();
+}
