@@ -2,5 +2,4 @@ export type RosterParams = {
   Roster: { courseId: string };
   ImportRoster: { courseId: string };
   Gradebook: { examId: string };
-  CopyCourse: { courseId: string };
 };

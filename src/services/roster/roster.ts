@@ -60,3 +60,20 @@ export function addStudent(
     await replaceRoster(workspace, transaction, courseId, [...roster, entry]);
   });
 }
+
+export function importRoster(
+  workspace: Workspace,
+  courseId: string,
+  entries: readonly RosterEntry[],
+): Promise<void> {
+  return workspace.runTransaction(transaction =>
+    replaceRoster(workspace, transaction, courseId, entries),
+  );
+}
+
+/** Takes the student off the roster. Their results and attendance are kept. */
+export function removeStudent(workspace: Workspace, student: Student): Promise<void> {
+  return workspace.runTransaction(transaction =>
+    transaction.putRecord('student', { ...student, leftAt: workspace.clock.now() }),
+  );
+}
