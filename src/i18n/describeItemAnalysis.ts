@@ -3,9 +3,9 @@ import type { ItemAnalysis } from '../domain/analysis/analyzeVersions';
 import type { ItemFlag } from '../domain/analysis/itemFlags';
 import type { ItemStatistics, Statistic } from '../domain/analysis/itemStatistics';
 import type { Language } from '../domain/common/language';
-import { OPTION_LETTERS } from '../domain/common/optionLetters';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
-import { formatFixed } from './formatNumbers';
+import { formatBubbles } from './formatAnswers';
+import { formatFixed, formatPercent } from './formatNumbers';
 
 export interface Locale {
   t: TFunction;
@@ -14,6 +14,18 @@ export interface Locale {
 
 /** Stands for a figure that does not exist, where there is no room for its reason. */
 export const NO_VALUE = '–';
+
+export interface Figure {
+  label: string;
+  value: string;
+  note?: string;
+  /** True when `value` is words, such as "not computable". */
+  isPhrase?: boolean;
+}
+
+export function formatRatio(ratio: number | null, language: Language): string {
+  return ratio === null ? NO_VALUE : formatPercent(ratio, language);
+}
 
 export function formatStatistic(statistic: Statistic, language: Language): string {
   if (!statistic.ok) return NO_VALUE;
@@ -29,17 +41,6 @@ export function formatItemFigures(statistics: ItemStatistics, { t, language }: L
   });
 }
 
-/** Formats the item's own `optionIndexes` as the letters printed in the booklet of `entry`. */
-export function formatOptionLetters(
-  entry: AnswerKeyEntry,
-  optionIndexes: readonly number[],
-): string {
-  return optionIndexes
-    .map(index => OPTION_LETTERS[entry.optionOrder.indexOf(index)])
-    .sort()
-    .join(', ');
-}
-
 /** The one word for an item: its most urgent flag, or why it has none. */
 export function getItemVerdict({ entry, statistics, flags }: ItemAnalysis) {
   if (!statistics) return entry.isVoided ? 'voided' : 'creditedToAll';
@@ -48,7 +49,8 @@ export function getItemVerdict({ entry, statistics, flags }: ItemAnalysis) {
 }
 
 export function describeFlag(flag: ItemFlag, entry: AnswerKeyEntry, t: TFunction) {
-  const letters = formatOptionLetters(entry, flag.optionIndexes);
+  const printedIndexes = flag.optionIndexes.map(index => entry.optionOrder.indexOf(index));
+  const letters = formatBubbles(entry.item, printedIndexes, t);
   return {
     finding: t(`analysis.flags.${flag.kind}.finding`, { letters }),
     advice: t(`analysis.flags.${flag.kind}.advice`),

@@ -7,6 +7,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Medal } from '../Medal';
 import { Backdrop } from './Backdrop';
+import { ConfettiBurst } from './ConfettiBurst';
 import { getMedalLayout, type MedalLayout, type ResultsSize } from './medalLayout';
 
 /** The card is not virtualized, so full scorers past this count get no medal of their own. */
@@ -108,6 +109,7 @@ export function FullScoreCard({ scorers, maxPoints, size = 'regular' }: FullScor
           {`${pointsText}/${pointsText}`}
         </AppText>
       </View>
+      <ConfettiBurst />
     </Card>
   );
 }

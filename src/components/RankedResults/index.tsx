@@ -20,6 +20,8 @@ const MIN_SEARCHABLE_COUNT = 20;
 interface RankedResultsProps extends Omit<ResultTilesProps, 'participantCount' | 'size'> {
   /** In rank order. */
   entries: readonly RankedEntry[];
+  /** Defaults to the number of `entries`. */
+  participantCount?: number;
   /** Shown between the tiles and the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -31,6 +33,7 @@ interface RankedResultsProps extends Omit<ResultTilesProps, 'participantCount' |
 /** The body of a results page: the celebration, participation, the average and everyone's rank. */
 export function RankedResults({
   entries,
+  participantCount = entries.length,
   header,
   footer,
   emptyState,
@@ -46,7 +49,7 @@ export function RankedResults({
     return entries.filter(entry => foldText(`${entry.name} ${entry.detail ?? ''}`).includes(query));
   }, [entries, searchText]);
 
-  const tiles = <ResultTiles {...tileProps} participantCount={entries.length} />;
+  const tiles = <ResultTiles {...tileProps} participantCount={participantCount} />;
   const areTilesFirst = fullScorers.length > MAX_SCORERS_ABOVE_TILES;
   const noParticipantsState = emptyState ?? (
     <EmptyState

@@ -56,3 +56,13 @@ export function findItemFlags(entry: AnswerKeyEntry, statistics: ItemStatistics)
 export function isWeakItem({ flags }: { flags: readonly ItemFlag[] }): boolean {
   return flags.some(flag => flag.kind !== 'unusedDistractor');
 }
+
+export function hasSuspectedKey({ flags }: { flags: readonly ItemFlag[] }): boolean {
+  return flags.some(flag => flag.kind === 'checkKey');
+}
+
+/** Puts suspected keys first and other weak items next, keeping the order within each group. */
+export function sortByUrgency<Item extends { flags: ItemFlag[] }>(items: readonly Item[]): Item[] {
+  const getUrgency = (item: Item) => Number(isWeakItem(item)) + Number(hasSuspectedKey(item));
+  return [...items].sort((first, second) => getUrgency(second) - getUrgency(first));
+}

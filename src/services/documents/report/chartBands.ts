@@ -59,9 +59,12 @@ export function layOutBars(frame: Frame, bars: readonly ReportBar[]): Band[] {
   const values = bars.map(bar => bar.valueText);
   const labelWidth = Math.min(0.45 * frame.width, Math.max(60, measureWidest(labels, LABEL_STYLE)));
   const valueWidth = Math.min(0.3 * frame.width, measureWidest(values, VALUE_STYLE));
+  const captions = bars.flatMap(bar => bar.caption ?? []);
+  const captionWidth = captions.length > 0 ? measureWidest(captions, CAPTION_STYLE) + 12 : 0;
+  const valueRight = frame.left + frame.width - captionWidth;
   const track = {
     x: frame.left + labelWidth + 12,
-    width: frame.width - labelWidth - valueWidth - 24,
+    width: frame.width - labelWidth - valueWidth - captionWidth - 24,
     height: BAR_THICKNESS,
   };
   return bars.map((bar, index) => {
@@ -75,14 +78,17 @@ export function layOutBars(frame: Frame, bars: readonly ReportBar[]): Band[] {
         const middle = top + height / 2;
         drawLines(canvas, lines, { ...LABEL_STYLE, x: frame.left, y: top + 3 });
         drawBar(canvas, bar, { ...track, y: middle - BAR_THICKNESS / 2 });
+        const baseline = { y: middle + 3 };
         canvas.drawText(bar.valueText, {
           ...VALUE_STYLE,
-          x: frame.left + frame.width,
-          y: middle,
+          ...baseline,
+          x: valueRight,
           align: 'right',
-          verticalAlign: 'middle',
           maxWidth: valueWidth,
         });
+        if (bar.caption) {
+          canvas.drawText(bar.caption, { ...CAPTION_STYLE, ...baseline, x: valueRight + 12 });
+        }
       },
     };
   });

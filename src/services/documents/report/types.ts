@@ -16,6 +16,8 @@ export interface ReportBar {
   /** From 0 to 1. */
   ratio: number;
   valueText: string;
+  /** Small text after the value. */
+  caption?: string;
   tone?: ReportTone;
   /** Draws a tick, for a target or the class's figure. From 0 to 1. */
   markerRatio?: number;

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { StatRow, StatTile } from '../../components/StatTile';
+import type { Figure } from '../../i18n/describeItemAnalysis';
+
+export function FigureList({ figures }: { figures: readonly Figure[] }) {
+  return (
+    <View role="list" className="gap-2.5">
+      {figures.map(({ label, value, note }) => (
+        <View key={label} accessible role="listitem">
+          <View className="flex-row justify-between gap-3">
+            <AppText variant="small" className="shrink">
+              {label}
+            </AppText>
+            <AppText variant="smallStrong">{value}</AppText>
+          </View>
+          {note ? (
+            <AppText variant="caption" color="muted">
+              {note}
+            </AppText>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function FigureTiles({ figures }: { figures: readonly Figure[] }) {
+  return (
+    <StatRow>
+      {figures.map(({ label, value, isPhrase }) => (
+        <StatTile key={label} label={label} value={value} isPhrase={isPhrase} />
+      ))}
+    </StatRow>
+  );
+}

@@ -1,0 +1,155 @@
+import Target from 'lucide-react-native/icons/target';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { EmptyState } from '../../../components/EmptyState';
+import { GroupedRow } from '../../../components/GroupedRow';
+import { RankedRow } from '../../../components/RankedResults/RankedRow';
+import type { VersionAnalysis } from '../../../domain/analysis/analyzeVersions';
+import { hasSuspectedKey, isWeakItem, sortByUrgency } from '../../../domain/analysis/itemFlags';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLocale } from '../../../hooks/useLocale';
+import type { ExamReport } from '../../../services/analysis/examReport';
+import { ListRow } from '../../../components/ListRow';
+import { formatRatio } from '../../../i18n/describeItemAnalysis';
+import { QuestionCard } from './QuestionCard';
+import { useRankedEntries } from './useRankedEntries';
+
+/** The segments share one list, so that switching between them keeps the scroll position. */
+interface SegmentContent {
+  header: ReactNode;
+  rowKeys: string[];
+  renderRow(index: number): ReactElement;
+  emptyState?: ReactNode;
+}
+
+export function useQuestionsContent(examId: string, version: VersionAnalysis): SegmentContent {
+  const { t } = useLocale();
+  const [isInPaperOrder, setIsInPaperOrder] = useState(false);
+  const [expansionsByItemId, setExpansionsByItemId] = useState<Record<string, boolean>>({});
+  const items = isInPaperOrder ? version.items : sortByUrgency(version.items);
+  const weakCount = items.filter(isWeakItem).length;
+  const { booklets } = version;
+  const notes = [
+    weakCount > 0 ? t('analysis.weakCount', { count: weakCount }) : t('analysis.noWeakItems'),
+    booklets.length > 1 && t('analysis.numberedAs', { letter: booklets[0].letter }),
+  ];
+
+  return {
+    header: (
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+        {weakCount > 0 && (
+          <View
+            role="radiogroup"
+            aria-label={t('analysis.order.label')}
+            className="max-w-full flex-row gap-2"
+          >
+            {[false, true].map(value => (
+              <Chip
+                key={String(value)}
+                role="radio"
+                label={t(value ? 'analysis.order.paper' : 'analysis.order.flagged')}
+                isSelected={isInPaperOrder === value}
+                onPress={() => setIsInPaperOrder(value)}
+              />
+            ))}
+          </View>
+        )}
+        <AppText variant="small" color="muted" className="shrink">
+          {notes.filter(Boolean).join(' ')}
+        </AppText>
+      </View>
+    ),
+    rowKeys: items.map(item => item.entry.item.id),
+    renderRow(index) {
+      const item = items[index];
+      const itemId = item.entry.item.id;
+      const isExpanded = expansionsByItemId[itemId] ?? hasSuspectedKey(item);
+      return (
+        <QuestionCard
+          examId={examId}
+          item={item}
+          booklets={booklets}
+          isExpanded={isExpanded}
+          onToggle={() => setExpansionsByItemId({ ...expansionsByItemId, [itemId]: !isExpanded })}
+        />
+      );
+    },
+  };
+}
+
+export function useStudentsContent(report: ExamReport): SegmentContent {
+  const { t } = useLocale();
+  const navigation = useAppNavigation();
+  const { entries, openStudentReport } = useRankedEntries(report);
+  const { id: examId, courseId } = report.gradedExam.exam;
+  return {
+    header: (
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="gold"
+          size="compact"
+          className="grow"
+          icon={Trophy}
+          label={t('analysis.ranking.open')}
+          onPress={() => navigation.navigate('ExamRanking', { examId })}
+        />
+        <Button
+          variant="outline"
+          size="compact"
+          className="grow"
+          label={t('analysis.class.title')}
+          onPress={() => navigation.navigate('ClassReport', { courseId })}
+        />
+      </View>
+    ),
+    rowKeys: entries.map(entry => entry.id),
+    renderRow: index => (
+      <GroupedRow index={index} rowCount={entries.length}>
+        <RankedRow entry={entries[index]} onPress={() => openStudentReport(entries[index])} />
+      </GroupedRow>
+    ),
+  };
+}
+
+export function useOutcomesContent({ attainments, course }: ExamReport): SegmentContent {
+  const { t, language } = useLocale();
+  const navigation = useAppNavigation();
+  const rowKeys = attainments.map(attainment => attainment.outcome.id);
+  return {
+    header: attainments.length > 0 && (
+      <AppText variant="small" color="muted">
+        {t('analysis.outcomes.examCaption')}
+      </AppText>
+    ),
+    rowKeys,
+    renderRow: index => (
+      <GroupedRow index={index} rowCount={attainments.length}>
+        <ListRow
+          variant="flat"
+          title={attainments[index].outcome.code}
+          subtitle={attainments[index].outcome.text}
+          trailing={
+            <AppText variant="heading">{formatRatio(attainments[index].ratio, language)}</AppText>
+          }
+          onPress={() =>
+            navigation.navigate('LearningOutcome', {
+              courseId: course.id,
+              outcomeId: rowKeys[index],
+            })
+          }
+        />
+      </GroupedRow>
+    ),
+    emptyState: (
+      <EmptyState
+        icon={Target}
+        title={t('analysis.outcomes.emptyTitle')}
+        message={t('analysis.outcomes.emptyMessage')}
+      />
+    ),
+  };
+}
