@@ -1,6 +1,7 @@
 import type { Server } from 'node:http';
 import type { Logger } from 'pino';
 import type { Clock } from '../src/domain/common/time';
+import type { PurchaseVerifier } from './features/account/purchaseVerifier';
 import type { Route } from './http/route';
 import type { RateLimiter } from './rateLimiter';
 import type { MailSender, SmsSender } from './senders/types';
@@ -13,6 +14,10 @@ export interface ServerOptions {
   mail: MailSender;
   /** Phone sign-in is offered only when this is given. */
   sms?: SmsSender;
+  /** Purchases are accepted only when this is given. */
+  purchases?: PurchaseVerifier;
+  /** Each account's storage for sync. The default is DEFAULT_SYNC_QUOTA_BYTES. */
+  syncQuotaBytes?: number;
   /** The root of every signature and keyed hash. */
   secret: string;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */

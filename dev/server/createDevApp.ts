@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { createApp, type ServerApp } from '../../server/app';
 import type { Database } from '../../server/database/database';
 import { systemClock } from '../../src/domain/common/time';
+import { fakePurchaseVerifier } from '../billing/fakeReceipts';
 import { isDemoAddress } from '../demo/demoAccount';
 import { createMailbox } from '../mailbox/createMailbox';
 import { MAILBOX_PATH } from '../mailbox/fetchMailbox';
@@ -22,6 +23,7 @@ export function createDevApp(db: Database, logger: Logger): ServerApp {
     clock: systemClock,
     mail: mailbox,
     sms: mailbox,
+    purchases: fakePurchaseVerifier,
     secret: 'development-only-secret',
     trustedProxyCount: 0,
   });

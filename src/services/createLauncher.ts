@@ -1,47 +1,79 @@
 import { Mutex } from 'async-mutex';
 import { createLaunchStore, type LaunchState } from '../store/launchStore';
-import type { AppServices } from './createAppServices';
+import type { DeviceServices } from './createDeviceServices';
 import { openAccountServices } from './openAccountServices';
-
-export type Launcher = ReturnType<typeof createLauncher>;
+import { deleteWorkspaceDatabase } from './workspace/workspaceDatabase';
 
 /** Keeps exactly the signed-in account's workspace open. */
-export function createLauncher(services: AppServices) {
-  const { session } = services;
+export function createLauncher(services: DeviceServices) {
+  const { session, platform } = services;
+  const { tabLock } = platform.databases;
   const store = createLaunchStore();
   const mutex = new Mutex();
-  let isSessionRestored = false;
+  /** Null until the stored credentials have been read, and after another tab may have changed them. */
+  let unsubscribeFromSession: (() => void) | null = null;
 
   async function restoreSession(): Promise<void> {
     await session.restoreCredentials();
-    isSessionRestored = true;
-    session.store.subscribe((current, previous) => {
+    unsubscribeFromSession = session.store.subscribe((current, previous) => {
       if (current.account?.address !== previous.account?.address) void openCurrentAccount();
     });
-    // The stored plan applies for as long as the server is unreachable.
-    if (session.store.getState().account) session.reloadAccount().catch(() => undefined);
   }
 
-  async function switchAccount(previous: LaunchState): Promise<LaunchState> {
-    if (previous.status === 'open') await previous.accountServices.close();
-    services.queryCache.clear();
-    if (!isSessionRestored) await restoreSession();
-    const { account } = session.store.getState();
-    if (!account) return { status: 'signedOut' };
-    return { status: 'open', accountServices: await openAccountServices(services, account) };
+  function yieldToOtherTab(): LaunchState {
+    unsubscribeFromSession?.();
+    unsubscribeFromSession = null;
+    return { status: 'openInOtherTab' };
   }
 
-  function openCurrentAccount(): Promise<void> {
+  /** Closes whatever is open, and then moves to the state that `getNextState` resolves. */
+  function runTransition(getNextState: () => Promise<LaunchState>): Promise<void> {
     return mutex.runExclusive(async () => {
       const previous = store.getState();
       store.setState({ status: 'opening' }, true);
       try {
-        store.setState(await switchAccount(previous), true);
+        if (previous.status === 'open') await previous.accountServices.close();
+        services.queryCache.clear();
+        services.exportStore.setState({ previewedPdf: null });
+        services.confirmationStore.setState({ pending: null });
+        services.upgradePromptStore.setState({ exceededLimit: null });
+        store.setState(await getNextState(), true);
       } catch (error) {
         store.setState({ status: 'failed', error }, true);
       }
     });
   }
 
-  return { store, openCurrentAccount };
+  const handleTakeover = () => runTransition(async () => yieldToOtherTab());
+
+  async function openAccount({ takesOver = false } = {}): Promise<LaunchState> {
+    if (!unsubscribeFromSession) await restoreSession();
+    const { account } = session.store.getState();
+    if (!account) return { status: 'signedOut' };
+    if (tabLock && !(await tabLock.acquireLock({ takesOver, onTakeover: handleTakeover }))) {
+      return yieldToOtherTab();
+    }
+    return { status: 'open', accountServices: await openAccountServices(services, account) };
+  }
+
+  function openCurrentAccount(): Promise<void> {
+    return runTransition(openAccount);
+  }
+
+  /** Deletes the signed-in account's database and key from this device. */
+  function deleteLocalWorkspace({ signsOut = false } = {}): Promise<void> {
+    return runTransition(async () => {
+      const { account } = session.store.getState();
+      if (account) await deleteWorkspaceDatabase(platform, account.address);
+      if (signsOut) await session.signOut();
+      return openAccount();
+    });
+  }
+
+  return {
+    store,
+    openCurrentAccount,
+    deleteLocalWorkspace,
+    takeOverFromOtherTab: () => runTransition(() => openAccount({ takesOver: true })),
+  };
 }

@@ -4,6 +4,7 @@ import type { AccountServices } from '../services/openAccountServices';
 export type LaunchState =
   | { status: 'opening' }
   | { status: 'signedOut' }
+  | { status: 'openInOtherTab' }
   | { status: 'open'; accountServices: AccountServices }
   | { status: 'failed'; error: unknown };
 

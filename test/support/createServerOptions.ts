@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { fakePurchaseVerifier } from '../../dev/billing/fakeReceipts';
 import { createMailbox } from '../../dev/mailbox/createMailbox';
 import { createTestClock } from './createTestClock';
 
@@ -13,6 +14,7 @@ export function createServerOptions() {
     mail: mailbox,
     sms: mailbox,
     mailbox,
+    purchases: fakePurchaseVerifier,
     secret: 'test-secret',
     trustedProxyCount: 0,
   };

@@ -4,6 +4,7 @@ import type { Plan } from '../../src/domain/plan/plan';
 import type { SqlDatabase } from '../../src/platform/types/storage';
 import { wrapWasmDatabase } from '../../src/platform/web/sqlite/wrapWasmDatabase';
 import { createWorkspace } from '../../src/services/workspace/createWorkspace';
+import { openReplica } from '../../src/services/workspace/openReplica';
 import { createTestClock, type TestClock } from './createTestClock';
 
 const PRO_PLAN: Plan = { tier: 'pro', expiresAt: null };
@@ -26,12 +27,8 @@ interface TestWorkspaceOptions {
 export async function createTestWorkspace(options: TestWorkspaceOptions = {}) {
   const { plan = PRO_PLAN, clock = createTestClock(), deviceId = 'test-device' } = options;
   const database = options.database ?? (await createMemoryDatabase());
-  const workspace = await createWorkspace({
-    database,
-    clock,
-    deviceId,
-    createId: () => randomUUID(),
-    getPlan: () => plan,
-  });
-  return { workspace, database, clock };
+  const createId = () => randomUUID();
+  const replica = await openReplica(database, clock, createId);
+  const workspace = createWorkspace(replica, { deviceId, createId, getPlan: () => plan });
+  return { workspace, replica, database, clock };
 }

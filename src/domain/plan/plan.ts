@@ -16,6 +16,12 @@ export function isProActive(plan: Plan, now: number): boolean {
   return plan.tier === 'pro' && (plan.expiresAt === null || plan.expiresAt > now);
 }
 
+/** Returns true when `plan` gives Pro for longer than `other` does. */
+export function outlastsPlan(plan: Plan, other: Plan): boolean {
+  const getEnd = ({ tier, expiresAt }: Plan) => (tier === 'pro' ? (expiresAt ?? Infinity) : 0);
+  return getEnd(plan) > getEnd(other);
+}
+
 /** Thrown before anything is written, when a write would exceed a free-tier limit. */
 export class PlanLimitError extends Error {
   constructor(

@@ -10,6 +10,7 @@ import type { OutcomeRecords } from '../outcomes/records';
 import type { PlanRecords } from '../plan/records';
 import type { SettingsRecords } from '../settings/records';
 import type { SheetRecords } from '../sheet/records';
+import type { SyncRecords } from '../sync/records';
 import type { StoredFile } from './record';
 
 /** Every kind of record in a workspace, by the name under which it is stored. */
@@ -26,7 +27,8 @@ export interface RecordsByKind
     OutcomeRecords,
     PlanRecords,
     SettingsRecords,
-    SheetRecords {
+    SheetRecords,
+    SyncRecords {
   file: StoredFile;
 }
 

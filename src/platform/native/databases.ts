@@ -8,10 +8,12 @@ import {
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { DatabaseProvider, SqlDatabase, SqlValue } from '../types/storage';
+import { deleteIfPresent } from './fileSystem';
 
 const DATABASE_DIRECTORY = `${Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH}/workspaces`;
 
 const getFileName = (name: string) => `${name}.db`;
+const getFilePath = (name: string) => `${DATABASE_DIRECTORY}/${getFileName(name)}`;
 
 async function prepareDirectory(): Promise<void> {
   if (!(await BlobUtil.fs.exists(DATABASE_DIRECTORY))) await BlobUtil.fs.mkdir(DATABASE_DIRECTORY);
@@ -43,7 +45,12 @@ function wrapConnection(connection: DB): SqlDatabase {
 }
 
 export const sqlCipherDatabaseProvider: DatabaseProvider = {
-  hasDatabase: name => BlobUtil.fs.exists(`${DATABASE_DIRECTORY}/${getFileName(name)}`),
+  hasDatabase: name => BlobUtil.fs.exists(getFilePath(name)),
+  async deleteDatabase(name) {
+    for (const suffix of ['', '-journal', '-wal', '-shm']) {
+      await deleteIfPresent(getFilePath(name) + suffix);
+    }
+  },
   async openDatabase(name, keyHex) {
     // Plain SQLite accepts a key and ignores it.
     if (!isSQLCipher())

@@ -1,5 +1,5 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import BlobUtil from 'react-native-blob-util';
+import { fromByteArray as toBase64, toByteArray as fromBase64 } from 'react-native-quick-base64';
 import { v4 as createUuid } from 'uuid';
 
 const TEMPORARY_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/temporary`;
@@ -10,6 +10,10 @@ export function toFilePath(fileUri: string): string {
 
 export async function readFileBytes(filePath: string): Promise<Uint8Array> {
   return fromBase64(await BlobUtil.fs.readFile(filePath, 'base64'));
+}
+
+export async function appendFileBytes(filePath: string, bytes: Uint8Array): Promise<void> {
+  await BlobUtil.fs.appendFile(filePath, toBase64(bytes), 'base64');
 }
 
 export async function deleteIfPresent(filePath: string): Promise<void> {

@@ -78,13 +78,18 @@ async function pickPhotos({ allowsMultiple }: FilePickerOptions = {}) {
   );
 }
 
-async function shareFile({ name, mimeType, bytes }: FileContent): Promise<void> {
-  const filePath = await writeTemporaryFile(name, bytes);
+/** Opens the share sheet and then deletes the file. Resolves false when the user cancels. */
+export async function shareTemporaryFile(filePath: string, mimeType: string): Promise<boolean> {
   try {
-    await Share.open({ url: `file://${encodeURI(filePath)}`, type: mimeType, failOnCancel: false });
+    const url = `file://${encodeURI(filePath)}`;
+    return (await Share.open({ url, type: mimeType, failOnCancel: false })).success;
   } finally {
     setTimeout(() => deleteIfPresent(filePath), SHARED_FILE_LIFETIME_MS);
   }
+}
+
+async function shareFile({ name, mimeType, bytes }: FileContent): Promise<void> {
+  await shareTemporaryFile(await writeTemporaryFile(name, bytes), mimeType);
 }
 
 export const nativeFileAccess: FileAccess = { pickFiles, pickPhotos, shareFile };

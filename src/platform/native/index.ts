@@ -7,6 +7,7 @@ import { DatePicker } from './DatePicker';
 import { keychainDeviceLock } from './deviceLock';
 import { nativeFileAccess } from './files';
 import { deleteTemporaryFiles } from './fileSystem';
+import { nativeLargeFileAccess } from './largeFiles';
 import { loadFont } from './loadFont';
 import { notifeeNotifier } from './notifier';
 import { PdfPreview } from './PdfPreview';
@@ -22,6 +23,7 @@ export function createNativePlatform(serverUrl: string): AppPlatform {
     secrets: keychainSecretStore,
     databases: sqlCipherDatabaseProvider,
     files: nativeFileAccess,
+    largeFiles: nativeLargeFileAccess,
     loadFont,
     cipher: nativeCipher,
     notifier: notifeeNotifier,

@@ -12,7 +12,12 @@ export const notifeeNotifier: Notifier = {
     const channelId = await notifee.createChannel({ id: 'reminders', name: getApplicationName() });
     if (showAt <= Date.now()) return;
     await notifee.createTriggerNotification(
-      { id, title, body, android: { channelId, pressAction: { id: 'default' } } },
+      {
+        id,
+        title,
+        body,
+        android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+      },
       { type: TriggerType.TIMESTAMP, timestamp: showAt },
     );
   },

@@ -3,6 +3,7 @@ import type { BasePlatform, KeyValueStore, Unsubscribe } from './base';
 import type { Billing } from './billing';
 import type { Cipher } from './cipher';
 import type { FileAccess, FontLoader, PdfPreviewProps } from './files';
+import type { LargeFileAccess } from './largeFiles';
 import type { Notifier } from './notifier';
 import type { CrashReporter, DeviceLock } from './privacy';
 import type { ScanningPlatform } from './scanning';
@@ -21,6 +22,7 @@ export interface AppPlatform extends BasePlatform, ScanningPlatform {
   secrets: KeyValueStore;
   databases: DatabaseProvider;
   files: FileAccess;
+  largeFiles: LargeFileAccess;
   loadFont: FontLoader;
   cipher: Cipher;
   notifier: Notifier;

@@ -1,4 +1,4 @@
-import type { FileAccess, FileContent, FilePickerOptions, PickedFile } from '../types/files';
+import type { FileAccess, FilePickerOptions, PickedFile } from '../types/files';
 
 /** The browser reads the object URL after the click returns. */
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
@@ -15,21 +15,25 @@ function toPickedFile(file: File): PickedFile {
   };
 }
 
-function pickFiles({ mimeTypes = [], allowsMultiple = false }: FilePickerOptions = {}) {
-  return new Promise<PickedFile[]>(resolve => {
+export function chooseFiles({ mimeTypes = [], allowsMultiple = false }: FilePickerOptions = {}) {
+  return new Promise<File[]>(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
     input.accept = mimeTypes.join(',');
     input.multiple = allowsMultiple;
-    input.addEventListener('change', () => resolve([...(input.files ?? [])].map(toPickedFile)));
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
     input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
 }
 
-async function downloadFile({ name, mimeType, bytes }: FileContent): Promise<void> {
+async function pickFiles(options?: FilePickerOptions): Promise<PickedFile[]> {
+  return (await chooseFiles(options)).map(toPickedFile);
+}
+
+export function downloadBlob(name: string, blob: Blob): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mimeType }));
+  link.href = URL.createObjectURL(blob);
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
@@ -38,5 +42,6 @@ async function downloadFile({ name, mimeType, bytes }: FileContent): Promise<voi
 export const webFileAccess: FileAccess = {
   pickFiles,
   pickPhotos: options => pickFiles({ ...options, mimeTypes: ['image/*'] }),
-  shareFile: downloadFile,
+  shareFile: async ({ name, mimeType, bytes }) =>
+    downloadBlob(name, new Blob([bytes as BlobPart], { type: mimeType })),
 };

@@ -4,6 +4,7 @@ import { createWebBasePlatform } from './base';
 import { webCipher } from './cipher';
 import { DatePicker } from './DatePicker';
 import { webFileAccess } from './files';
+import { webLargeFileAccess } from './largeFiles';
 import { loadFont } from './loadFont';
 import { createWebNotifier } from './notifier';
 import { PdfPreview } from './PdfPreview';
@@ -24,6 +25,7 @@ export function createWebPlatform(): AppPlatform {
     secrets: createWebSecretStore(),
     databases: createWebDatabaseProvider(),
     files: webFileAccess,
+    largeFiles: webLargeFileAccess,
     loadFont,
     cipher: webCipher,
     notifier: createWebNotifier(),

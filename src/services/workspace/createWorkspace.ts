@@ -1,17 +1,12 @@
-import { Mutex } from 'async-mutex';
 import type { Clock } from '../../domain/common/time';
 import type { LimitedResource } from '../../domain/plan/plan';
-import type { RecordKind } from '../../domain/workspace/recordKinds';
 import type { Unsubscribe } from '../../platform/types/base';
-import type { SqlDatabase } from '../../platform/types/storage';
-import { migrateWorkspace } from './migrations';
+import type { Replica, WorkspaceChange } from './openReplica';
 import { createPlanLimits, type PlanLimitOptions } from './planLimits';
 import { createRecordReader, type RecordReader } from './recordReader';
-import { createTransaction, type Transaction } from './transaction';
+import type { Transaction } from './transaction';
 
-export interface WorkspaceChange {
-  affectsKind(kind: RecordKind): boolean;
-}
+export type { WorkspaceChange };
 
 export interface Workspace extends RecordReader {
   clock: Clock;
@@ -28,46 +23,31 @@ export interface Workspace extends RecordReader {
   close(): Promise<void>;
 }
 
-export interface WorkspaceOptions extends PlanLimitOptions {
-  database: SqlDatabase;
+interface WorkspaceOptions extends Omit<PlanLimitOptions, 'clock'> {
   createId(): string;
 }
 
-export async function createWorkspace(options: WorkspaceOptions): Promise<Workspace> {
-  const { database, clock, createId } = options;
-  await migrateWorkspace(database);
-
-  const { reader } = createRecordReader(database);
-  const planLimits = createPlanLimits(reader, options);
-  const writeMutex = new Mutex();
-  const listeners = new Set<(change: WorkspaceChange) => void>();
+/** The interface through which the user's own work reads and writes `replica`. */
+export function createWorkspace(replica: Replica, options: WorkspaceOptions): Workspace {
+  const { clock } = replica;
+  const reader = createRecordReader(replica.database);
+  const planLimits = createPlanLimits(reader, { ...options, clock });
 
   return {
     ...reader,
     clock,
-    createId,
+    createId: options.createId,
     assertCapacity: planLimits.assertCapacity,
     getUsedCount: planLimits.getUsedCount,
+    subscribeToChanges: replica.subscribeToChanges,
+    close: replica.close,
 
     runTransaction: work =>
-      writeMutex.runExclusive(async () => {
-        const { transaction, changes } = createTransaction(clock.now());
+      replica.runWrite(async (transaction, changes) => {
         const value = await work(transaction);
         await planLimits.assertChangesAllowed(changes);
         await planLimits.recordScanUsage(transaction, changes.scannedSheetCount);
-        await database.executeBatch(changes.statements);
-
-        const affectsKind = (kind: RecordKind) =>
-          changes.hasCascade || changes.changedKinds.has(kind);
-        listeners.forEach(listener => listener({ affectsKind }));
         return value;
       }),
-
-    subscribeToChanges(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-
-    close: () => writeMutex.runExclusive(() => database.close()),
   };
 }

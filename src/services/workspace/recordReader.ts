@@ -2,6 +2,7 @@ import type { WorkspaceRecord } from '../../domain/workspace/record';
 import type { RecordKind, RecordsByKind } from '../../domain/workspace/recordKinds';
 import type { FileContent } from '../../platform/types/files';
 import type { SqlDatabase } from '../../platform/types/storage';
+import { readFileContent } from './fileContents';
 
 export interface RecordFilter {
   courseId?: string;
@@ -17,6 +18,8 @@ export interface RecordReader {
     filter?: RecordFilter,
   ): Promise<RecordsByKind[Kind][]>;
   countRecords(kind: RecordKind, filter?: RecordFilter): Promise<number>;
+  /** False for a record that this device has never had. */
+  isRecordDeleted(kind: RecordKind, id: string): Promise<boolean>;
   /** Resolves null when the file is deleted, or when its content has not been synced yet. */
   readFile(fileId: string): Promise<FileContent | null>;
 }
@@ -27,7 +30,7 @@ interface VersionRow {
 }
 
 function buildCondition(kind: RecordKind, { courseId, examId }: RecordFilter = {}) {
-  let condition = 'kind = ? AND is_deleted = 0';
+  let condition = `kind = ? AND state = 'live'`;
   const parameters: string[] = [kind];
   if (courseId !== undefined) {
     condition += ' AND course_id = ?';
@@ -40,8 +43,11 @@ function buildCondition(kind: RecordKind, { courseId, examId }: RecordFilter = {
   return { condition, parameters };
 }
 
-/** Reads records through a cache, so that listing again after one edit parses one record. */
-export function createRecordReader(database: SqlDatabase) {
+/**
+ * Reads records through a cache, so that listing again after one edit parses one record. Every new
+ * version has a greater `updatedAt`, also one from sync or a backup, which marks an entry as stale.
+ */
+export function createRecordReader(database: SqlDatabase): RecordReader {
   const cachesByKind = new Map<RecordKind, Map<string, WorkspaceRecord>>();
 
   async function loadRecords<Kind extends RecordKind>(
@@ -75,7 +81,7 @@ export function createRecordReader(database: SqlDatabase) {
 
   const reader: RecordReader = {
     async getRecord(kind, id) {
-      const [record] = await loadRecords(kind, 'kind = ? AND id = ? AND NOT is_deleted', [
+      const [record] = await loadRecords(kind, `kind = ? AND id = ? AND +state = 'live'`, [
         kind,
         id,
       ]);
@@ -93,15 +99,19 @@ export function createRecordReader(database: SqlDatabase) {
       );
       return row.record_count;
     },
+    async isRecordDeleted(kind, id) {
+      const tombstones = await database.queryRows(
+        `SELECT 1 FROM records WHERE kind = ? AND id = ? AND state <> 'live'`,
+        [kind, id],
+      );
+      return tombstones.length > 0;
+    },
     async readFile(fileId) {
       const file = await reader.getRecord('file', fileId);
-      const [row] = await database.queryRows<{ bytes: Uint8Array }>(
-        'SELECT bytes FROM file_contents WHERE id = ?',
-        [fileId],
-      );
-      return file && row ? { name: file.name, mimeType: file.mimeType, bytes: row.bytes } : null;
+      const bytes = await readFileContent(database, fileId);
+      return file && bytes && { name: file.name, mimeType: file.mimeType, bytes };
     },
   };
 
-  return { reader, clearCache: (kind: RecordKind) => cachesByKind.delete(kind) };
+  return reader;
 }

@@ -1,5 +1,6 @@
 import initializeSqlite from '@evolu/sqlite-wasm';
 import { expose, proxy } from 'comlink';
+import { waitForFileHandles } from './waitForFileHandles';
 import { wrapWasmDatabase } from './wrapWasmDatabase';
 
 /** SQLite3 Multiple Ciphers adds this function, which the package's types omit. */
@@ -11,7 +12,7 @@ interface CipherApi {
 const SLOTS_PER_DATABASE = 2;
 
 async function openFilePool() {
-  const sqlite = await initializeSqlite();
+  const [sqlite] = await Promise.all([initializeSqlite(), waitForFileHandles()]);
   const pool = await sqlite.installOpfsSAHPoolVfs({});
   (sqlite.capi as unknown as CipherApi).sqlite3mc_vfs_create('opfs-sahpool', 0);
   return { sqlite, pool };
@@ -24,6 +25,15 @@ const workerApi = {
   async hasDatabase(name: string) {
     const { pool } = await filePool;
     return pool.getFileNames().includes(getFilePath(name));
+  },
+  async deleteDatabase(name: string) {
+    const { pool } = await filePool;
+    pool.unlink(getFilePath(name));
+    pool.unlink(`${getFilePath(name)}-journal`);
+  },
+  async releaseFiles() {
+    const opened = await filePool.catch(() => null);
+    opened?.pool.pauseVfs();
   },
   async openDatabase(name: string, keyHex: string) {
     const { sqlite, pool } = await filePool;

@@ -13,8 +13,10 @@ function getDatabaseName(accountAddress: string): string {
   return `workspace-${bytesToHex(sha256(utf8ToBytes(accountAddress))).slice(0, 32)}`;
 }
 
+const getSecretName = (databaseName: string) => `${databaseName}.key`;
+
 async function getOrCreateKey(platform: StoragePlatform, databaseName: string): Promise<string> {
-  const secretName = `${databaseName}.key`;
+  const secretName = getSecretName(databaseName);
   const storedKey = await platform.secrets.getItem(secretName).catch((cause: unknown) => {
     throw new UserFacingError('workspace.keyUnavailable', {}, { cause });
   });
@@ -39,4 +41,14 @@ export async function openWorkspaceDatabase(
     databaseName,
     await getOrCreateKey(platform, databaseName),
   );
+}
+
+/** The database goes first: a database that is left without its key would block the next launch. */
+export async function deleteWorkspaceDatabase(
+  platform: StoragePlatform,
+  accountAddress: string,
+): Promise<void> {
+  const databaseName = getDatabaseName(accountAddress);
+  await platform.databases.deleteDatabase(databaseName);
+  await platform.secrets.removeItem(getSecretName(databaseName));
 }

@@ -1,0 +1,67 @@
+import { syncEndpoints } from '../../contract/sync';
+import { createRange } from '../../domain/common/collections';
+import { listMissingFiles, listStoredFileIds } from '../workspace/fileContents';
+import { downloadFile, type ShouldPause, uploadFile } from './fileTransfers';
+import type { SyncConnection } from './syncConnection';
+
+const CONCURRENT_TRANSFER_COUNT = 3;
+
+/** Runs `transfer` on a few files at once. After a failure it waits for the others, then rejects. */
+async function transferAll<File>(
+  files: File[],
+  shouldPause: ShouldPause,
+  transfer: (file: File) => Promise<void>,
+): Promise<void> {
+  let nextIndex = 0;
+  async function runWorker(): Promise<void> {
+    while (nextIndex < files.length && !shouldPause()) await transfer(files[nextIndex++]);
+  }
+  const outcomes = await Promise.allSettled(createRange(CONCURRENT_TRANSFER_COUNT).map(runWorker));
+  const failure = outcomes.find(outcome => outcome.status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+/** The server says what it lacks, so an upload resumes after a restart or a restored server. */
+async function planTransfers({ replica, workspaceId, codec, callEndpoint }: SyncConnection) {
+  const { files } = await callEndpoint(syncEndpoints.listIncompleteFiles, { workspaceId });
+  const storedChunkCounts = new Map(files.map(file => [file.fileId, file.storedChunkCount]));
+  const addHashedId = async <File extends { id: string }>(file: File) => ({
+    ...file,
+    hashedId: await codec.hashFileId(file.id),
+  });
+
+  const storedIds = files.length > 0 ? await listStoredFileIds(replica) : [];
+  const stored = await Promise.all(storedIds.map(id => addHashedId({ id })));
+  const missing = await Promise.all((await listMissingFiles(replica)).map(addHashedId));
+  return {
+    uploads: stored.flatMap(file => {
+      const storedChunkCount = storedChunkCounts.get(file.hashedId);
+      return storedChunkCount === undefined ? [] : { ...file, storedChunkCount };
+    }),
+    downloads: missing.filter(file => !storedChunkCounts.has(file.hashedId)),
+  };
+}
+
+/** Uploads and downloads the content of files whose records have been synced. */
+export async function syncFiles(
+  connection: SyncConnection,
+  shouldPause: ShouldPause,
+): Promise<{ unreadableFileCount: number }> {
+  const { replica, onProgress } = connection;
+  const { uploads, downloads } = await planTransfers(connection);
+
+  let pendingUploadCount = uploads.length;
+  await replica.writeState({ pendingUploadCount });
+  await transferAll(uploads, shouldPause, async file => {
+    if (await uploadFile(connection, file, shouldPause)) pendingUploadCount--;
+    await replica.writeState({ pendingUploadCount });
+    onProgress();
+  });
+
+  let unreadableFileCount = 0;
+  await transferAll(downloads, shouldPause, async file => {
+    if ((await downloadFile(connection, file, shouldPause)) === 'unreadable') unreadableFileCount++;
+    onProgress();
+  });
+  return { unreadableFileCount };
+}
