@@ -33,7 +33,7 @@ async function buildBrowserApp(outputDirectory: string): Promise<void> {
 
 async function buildServer(outputDirectory: string): Promise<void> {
   await bundleWithEsbuild({
-    entryPoints: ['server/main.ts'],
+    entryPoints: ['server/main.ts', 'server/grantPro.ts'],
     outdir: outputDirectory,
     outExtension: { '.js': '.mjs' },
     bundle: true,
