@@ -69,3 +69,11 @@ export function describeChange(
     after: formatAnswer(item, change.after, locale),
   });
 }
+
+export function describeKey(entry: AnswerKeyEntry, t: TFunction): string {
+  if (entry.isVoided) return t('grading.status.voided');
+  if (entry.isCreditedToAll) return t('grading.status.credited');
+  const key =
+    formatBubbles(entry.item, listKeyBubbles(entry), t) || entry.item.acceptedAnswers.join(' · ');
+  return key === '' ? t('grading.regrade.kinds.asMarked') : t('grading.key', { key });
+}

@@ -32,7 +32,7 @@ function getCurrentChanges(corrections: readonly Correction[]): Map<string, KeyC
   return new Map(activeCorrections.map(({ itemId, change }) => [itemId, change]));
 }
 
-function applyChange(item: ExamItem, itemIndex: number, change?: KeyChange): KeyedItem {
+export function applyKeyChange(item: ExamItem, itemIndex: number, change?: KeyChange): KeyedItem {
   const frozenKey = item.correctOptionIndex === null ? [] : [item.correctOptionIndex];
   return {
     item,
@@ -51,7 +51,7 @@ export function buildAnswerKey(
 ): AnswerKey {
   const changes = getCurrentChanges(corrections);
   const items = generation.items.map((item, index) =>
-    applyChange(item, index, changes.get(item.id)),
+    applyKeyChange(item, index, changes.get(item.id)),
   );
   const itemsById = indexBy(items, ({ item }) => item.id);
 

@@ -2,7 +2,13 @@ import type { GradedResult, IdentityDoubt } from './gradeExam';
 import type { ReadingDoubt, SheetResult } from './records';
 
 const BOOKLET_DOUBTS = ['unclearBooklet', 'mixedBooklets', 'unlikelyBooklet'] as const;
-const NUMBER_DOUBTS = ['unclearNumber', 'numberClash', 'unknownNumber', 'markedAbsent'] as const;
+const NUMBER_DOUBTS = [
+  'unclearNumber',
+  'numberClash',
+  'unknownNumber',
+  'markedAbsent',
+  'noAnswers',
+] as const;
 
 export type BookletDoubt = (typeof BOOKLET_DOUBTS)[number];
 export type NumberDoubt = (typeof NUMBER_DOUBTS)[number];
@@ -34,4 +40,20 @@ export function listDoubtfulAnswerIndexes({ result, score }: GradedResult): numb
     const entry = score.answers.at(answerIndex)?.entry;
     return entry?.isVoided || entry?.isCreditedToAll ? [] : [answerIndex];
   });
+}
+
+/** Sheets with an unclear number come first, since resolving one can end or start a clash. */
+export function findNextToReview(
+  gradedResults: readonly GradedResult[],
+  visitedIds: readonly string[],
+): GradedResult | undefined {
+  const getPriority = ({ doubts }: GradedResult) => Number(doubts.includes('unclearNumber'));
+  return gradedResults
+    .filter(graded => needsReview(graded) && !visitedIds.includes(graded.result.id))
+    .sort(
+      (first, second) =>
+        getPriority(second) - getPriority(first) ||
+        first.result.createdAt - second.result.createdAt,
+    )
+    .at(0);
 }

@@ -1,6 +1,6 @@
 import type { Points } from '../common/points';
 import type { BookletLetter } from '../exam/records';
-import { withReadingDoubts } from './doubts';
+import { findBookletDoubt, findNumberDoubt, withReadingDoubts } from './doubts';
 import type { ResultChange, SheetAnswer, SheetResult } from './records';
 
 /** The instructor's decision. One that repeats what was read confirms it and ends the doubt. */
@@ -45,7 +45,7 @@ function setNumber(result: SheetResult, after: string): EditOutcome {
   return {
     edited: withReadingDoubts(
       { ...result, studentNumber: after, isNumberUnconfirmed: false },
-      result.readingDoubts.filter(doubt => doubt !== 'unclearNumber'),
+      result.readingDoubts.filter(doubt => !findNumberDoubt([doubt])),
     ),
     change: before === after ? null : { kind: 'number', before, after },
   };
@@ -55,7 +55,7 @@ function setBooklet(result: SheetResult, after: BookletLetter): EditOutcome {
   const before = result.booklet;
   const confirmed = withReadingDoubts(
     { ...result, booklet: after },
-    result.readingDoubts.filter(doubt => doubt === 'unclearNumber'),
+    result.readingDoubts.filter(doubt => !findBookletDoubt([doubt])),
   );
   if (before === after) return { edited: confirmed, change: null };
   // Written answers were marked against the questions of the other booklet.

@@ -28,7 +28,10 @@ function overlayPages(base: SheetResult, added: SheetResult): SheetResult {
     page => !added.pages.some(({ pageIndex }) => pageIndex === page.pageIndex),
   );
   const bookletSources = [base, added].filter(result => result.booklet !== null);
-  const doubts: ReadingDoubt[] = bookletSources.flatMap(result => result.readingDoubts);
+  const hasAnswers = [base, added].some(result => !result.readingDoubts.includes('noAnswers'));
+  const doubts: ReadingDoubt[] = bookletSources
+    .flatMap(result => result.readingDoubts)
+    .filter(doubt => doubt !== 'noAnswers' || !hasAnswers);
   if (bookletSources.length === 0) doubts.push('unclearBooklet');
   if (bookletSources.length === 2 && base.booklet !== added.booklet) doubts.push('mixedBooklets');
   return withReadingDoubts(

@@ -10,8 +10,15 @@ export type SheetAnswer =
   /** The page that holds this question has not been scanned. */
   | { kind: 'missing' };
 
-/** A doubt that arose when the sheet was read. `mixedBooklets` means that its pages disagree. */
-export type ReadingDoubt = 'unclearNumber' | 'unclearBooklet' | 'unlikelyBooklet' | 'mixedBooklets';
+/** A doubt that arose when the sheet was read. */
+export type ReadingDoubt =
+  | 'unclearNumber'
+  /** Probably the unused named sheet of a student who was absent. */
+  | 'noAnswers'
+  | 'unclearBooklet'
+  | 'unlikelyBooklet'
+  /** The pages of one sheet have different booklets marked. */
+  | 'mixedBooklets';
 
 export interface ScannedPage {
   layoutId: string;

@@ -1,4 +1,5 @@
-import type { Points } from '../common/points';
+import { createRange } from '../common/collections';
+import { type Points, toDecimal } from '../common/points';
 import { sortByText } from '../common/text';
 import type { ExamItem } from '../exam/records';
 import type { GradedExam, GradedResult } from './gradeExam';
@@ -40,4 +41,14 @@ export function listWrittenQuestions({
     });
   }
   return [...questionsByItemId.values()].filter(question => question.answers.length > 0);
+}
+
+/** Returns whole points for a question of 3 to 10 whole points, and quarters of any other. */
+export function suggestPartPoints(maxPoints: Points): Points[] {
+  const decimal = toDecimal(maxPoints);
+  const stepCount = Number.isInteger(decimal) && decimal >= 3 && decimal <= 10 ? decimal : 4;
+  const steps = createRange(stepCount - 1, 1).map(step =>
+    Math.round((maxPoints * step) / stepCount),
+  );
+  return [...new Set(steps)];
 }

@@ -3,4 +3,6 @@ export type GradingParams = {
   WrittenMarking: { examId: string };
   SheetResult: { examId: string; resultId: string };
   Regrade: { examId: string; itemId?: string };
+  MissingStudents: { examId: string };
+  TypeAnswers: { examId: string; studentNumber?: string };
 };
