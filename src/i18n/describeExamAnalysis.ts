@@ -44,7 +44,8 @@ export function listHeadlineFigures(analysis: ExamAnalysis, { t, language }: Loc
   return [
     { label: t('analysis.students', { count: ranked.length }), value: String(ranked.length) },
     {
-      label: t('analysis.averageOf', { total: formatPoints(maxPoints, language) }),
+      label: t('results.average'),
+      suffix: `/${formatPoints(maxPoints, language)}`,
       value: formatMeanPoints(summary.mean, language),
     },
   ];

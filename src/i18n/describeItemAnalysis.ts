@@ -18,6 +18,8 @@ export const NO_VALUE = '–';
 export interface Figure {
   label: string;
   value: string;
+  /** Follows `value` in a tile, as in "/100". */
+  suffix?: string;
   note?: string;
   /** True when `value` is words, such as "not computable". */
   isPhrase?: boolean;

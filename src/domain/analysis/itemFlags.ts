@@ -6,8 +6,7 @@ const MIN_DIFFICULTY = 0.2;
 const MAX_DIFFICULTY = 0.9;
 const MIN_DISCRIMINATION = 0.2;
 
-export type ItemFlagKind =
-  'checkKey' | 'tooHard' | 'tooEasy' | 'lowDiscrimination' | 'unusedDistractor';
+type ItemFlagKind = 'checkKey' | 'tooHard' | 'tooEasy' | 'lowDiscrimination' | 'unusedDistractor';
 
 export interface ItemFlag {
   kind: ItemFlagKind;
@@ -15,40 +14,45 @@ export interface ItemFlag {
   optionIndexes: number[];
 }
 
-/** The distractor that the top group preferred to the key, and chose more than the bottom group. */
-function findSuspectedKey(distractors: number[], { top, bottom }: ItemStatistics): number[] {
-  return distractors
-    .filter(
-      index =>
-        top.optionCounts[index] >
-        Math.max(top.statusCounts.right, bottom.optionCounts[index]) + TOLERANCE,
-    )
-    .sort((first, second) => top.optionCounts[second] - top.optionCounts[first])
-    .slice(0, 1);
+/**
+ * The distractor that the top group preferred to the key, provided that most of the group chose it
+ * or that it drew the top group more than the bottom group.
+ */
+function findSuspectedKey(distractors: number[], { top, bottom }: ItemStatistics): number | null {
+  const [index] = [...distractors].sort(
+    (first, second) => top.optionCounts[second] - top.optionCounts[first],
+  );
+  if (index === undefined) return null;
+  const minSupport = Math.min(top.answeredCount / 2, bottom.optionCounts[index]);
+  const threshold = Math.max(top.statusCounts.right, minSupport) + TOLERANCE;
+  return top.optionCounts[index] > threshold ? index : null;
 }
 
-/** Returns the item's flags, the most urgent first. */
+function findRangeFlags({ difficulty, discrimination }: ItemStatistics): ItemFlag[] {
+  const kinds: ItemFlagKind[] = [];
+  if (difficulty.ok && difficulty.value < MIN_DIFFICULTY) kinds.push('tooHard');
+  if (difficulty.ok && difficulty.value > MAX_DIFFICULTY) kinds.push('tooEasy');
+  if (discrimination.ok && discrimination.value < MIN_DISCRIMINATION - TOLERANCE) {
+    kinds.push('lowDiscrimination');
+  }
+  return kinds.map(kind => ({ kind, optionIndexes: [] }));
+}
+
+/** Returns the item's flags, the most urgent first. A suspected key explains every other flag. */
 export function findItemFlags(entry: AnswerKeyEntry, statistics: ItemStatistics): ItemFlag[] {
-  const { all, difficulty, discrimination } = statistics;
+  const flags = findRangeFlags(statistics);
+  if (statistics.all.answeredCount < MIN_SAMPLE_SIZE) return flags;
+
   const distractors = entry.optionOrder.filter(
     index => !entry.acceptedOptionIndexes.includes(index),
   );
-  const hasLowDiscrimination =
-    discrimination.ok && discrimination.value < MIN_DISCRIMINATION - TOLERANCE;
-  const suspectedKeys = hasLowDiscrimination ? findSuspectedKey(distractors, statistics) : [];
-  const unusedDistractors =
-    entry.item.optionCount > 2 && all.answeredCount >= MIN_SAMPLE_SIZE
-      ? distractors.filter(index => all.optionCounts[index] === 0)
-      : [];
+  const suspectedKey = flags.length > 0 ? findSuspectedKey(distractors, statistics) : null;
+  if (suspectedKey !== null) return [{ kind: 'checkKey', optionIndexes: [suspectedKey] }];
 
-  const flags: ItemFlag[] = [];
-  const addFlag = (kind: ItemFlagKind, optionIndexes: number[] = []) =>
-    flags.push({ kind, optionIndexes });
-  if (suspectedKeys.length > 0) addFlag('checkKey', suspectedKeys);
-  if (difficulty.ok && difficulty.value < MIN_DIFFICULTY) addFlag('tooHard');
-  if (difficulty.ok && difficulty.value > MAX_DIFFICULTY) addFlag('tooEasy');
-  if (hasLowDiscrimination) addFlag('lowDiscrimination');
-  if (unusedDistractors.length > 0) addFlag('unusedDistractor', unusedDistractors);
+  const unusedDistractors = distractors.filter(index => statistics.all.optionCounts[index] === 0);
+  if (entry.item.optionCount > 2 && unusedDistractors.length > 0) {
+    flags.push({ kind: 'unusedDistractor', optionIndexes: unusedDistractors });
+  }
   return flags;
 }
 

@@ -15,7 +15,7 @@ export function ChartCard({ title, caption, children }: PropsWithChildren<ChartC
       <AppText variant="label" headingLevel={2}>
         {title}
       </AppText>
-      <View className="grow justify-center gap-3">{children}</View>
+      <View className="grow gap-3">{children}</View>
       {caption ? (
         <AppText variant="caption" color="muted">
           {caption}

@@ -28,8 +28,8 @@ export function FigureList({ figures }: { figures: readonly Figure[] }) {
 export function FigureTiles({ figures }: { figures: readonly Figure[] }) {
   return (
     <StatRow>
-      {figures.map(({ label, value, isPhrase }) => (
-        <StatTile key={label} label={label} value={value} isPhrase={isPhrase} />
+      {figures.map(figure => (
+        <StatTile key={figure.label} {...figure} />
       ))}
     </StatRow>
   );

@@ -42,7 +42,14 @@ export function ClassExamList({ report }: { report: ClassReport }) {
                 graded: ranking.ranked.length,
               })}
               trailing={
-                <AppText variant="heading">{formatRatio(getMeanRatio(ranking), language)}</AppText>
+                <View className="items-end">
+                  <AppText variant="heading">
+                    {formatRatio(getMeanRatio(ranking), language)}
+                  </AppText>
+                  <AppText variant="caption" color="muted">
+                    {t('results.average')}
+                  </AppText>
+                </View>
               }
               onPress={() => navigation.navigate('Analysis', { examId: exam.id })}
             >

@@ -4,10 +4,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupedRow } from '../../../components/GroupedRow';
 import { RankedRow } from '../../../components/RankedResults/RankedRow';
+import { SelectChip } from '../../../components/SelectChip';
 import type { VersionAnalysis } from '../../../domain/analysis/analyzeVersions';
 import { hasSuspectedKey, isWeakItem, sortByUrgency } from '../../../domain/analysis/itemFlags';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -17,6 +17,8 @@ import { ListRow } from '../../../components/ListRow';
 import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import { QuestionCard } from './QuestionCard';
 import { useRankedEntries } from './useRankedEntries';
+
+const QUESTION_ORDERS = ['flagged', 'paper'] as const;
 
 /** The segments share one list, so that switching between them keeps the scroll position. */
 interface SegmentContent {
@@ -28,39 +30,35 @@ interface SegmentContent {
 
 export function useQuestionsContent(examId: string, version: VersionAnalysis): SegmentContent {
   const { t } = useLocale();
-  const [isInPaperOrder, setIsInPaperOrder] = useState(false);
+  const [order, setOrder] = useState<(typeof QUESTION_ORDERS)[number]>('flagged');
   const [expansionsByItemId, setExpansionsByItemId] = useState<Record<string, boolean>>({});
-  const items = isInPaperOrder ? version.items : sortByUrgency(version.items);
+  const items = order === 'paper' ? version.items : sortByUrgency(version.items);
   const weakCount = items.filter(isWeakItem).length;
   const { booklets } = version;
-  const notes = [
-    weakCount > 0 ? t('analysis.weakCount', { count: weakCount }) : t('analysis.noWeakItems'),
-    booklets.length > 1 && t('analysis.numberedAs', { letter: booklets[0].letter }),
-  ];
 
   return {
     header: (
-      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <AppText variant="smallStrong">
+            {weakCount > 0
+              ? t('analysis.weakCount', { count: weakCount })
+              : t('analysis.noWeakItems')}
+          </AppText>
+          {booklets.length > 1 && (
+            <AppText variant="caption" color="muted">
+              {t('analysis.numberedAs', { letter: booklets[0].letter })}
+            </AppText>
+          )}
+        </View>
         {weakCount > 0 && (
-          <View
-            role="radiogroup"
-            aria-label={t('analysis.order.label')}
-            className="max-w-full flex-row gap-2"
-          >
-            {[false, true].map(value => (
-              <Chip
-                key={String(value)}
-                role="radio"
-                label={t(value ? 'analysis.order.paper' : 'analysis.order.flagged')}
-                isSelected={isInPaperOrder === value}
-                onPress={() => setIsInPaperOrder(value)}
-              />
-            ))}
-          </View>
+          <SelectChip
+            label={t('analysis.order.label')}
+            options={QUESTION_ORDERS.map(value => ({ value, label: t(`analysis.order.${value}`) }))}
+            value={order}
+            onChange={value => setOrder(value)}
+          />
         )}
-        <AppText variant="small" color="muted" className="shrink">
-          {notes.filter(Boolean).join(' ')}
-        </AppText>
       </View>
     ),
     rowKeys: items.map(item => item.entry.item.id),

@@ -2,7 +2,7 @@ import type { HistogramBin } from '../../../domain/analysis/descriptiveStatistic
 import type { PdfCanvas } from '../pdf/createCanvas';
 import type { Rectangle, TextStyle } from '../pdf/types';
 import { type Band, COLORS, drawLines, type Frame, getLineHeight } from './band';
-import type { ReportBar } from './types';
+import type { ReportBar, ReportFigure } from './types';
 
 const CAPTION_STYLE: TextStyle = { size: 7.5, color: COLORS.muted };
 const LABEL_STYLE: TextStyle = { size: 8.5 };
@@ -12,10 +12,7 @@ const TILE_GAP = 8;
 const BAR_THICKNESS = 7;
 const HISTOGRAM_PLOT_HEIGHT = 72;
 
-export function layOutFigures(
-  frame: Frame,
-  figures: readonly { value: string; label: string }[],
-): Band {
+export function layOutFigures(frame: Frame, figures: readonly ReportFigure[]): Band {
   const width = (frame.width - TILE_GAP * (figures.length - 1)) / figures.length;
   const textWidth = width - 12;
   const labels = figures.map(({ label }) => frame.wrapText(label, CAPTION_STYLE, textWidth));
@@ -24,15 +21,24 @@ export function layOutFigures(
   return {
     height,
     draw(canvas, top) {
-      figures.forEach(({ value }, index) => {
+      figures.forEach(({ value, suffix = '' }, index) => {
         const x = frame.left + index * (width + TILE_GAP);
         const tileStyle = { stroke: COLORS.divider, cornerRadius: 8 };
         canvas.drawRectangle({ x, y: top, width, height }, tileStyle);
-        const scale = Math.min(1, textWidth / frame.measureText(value, FIGURE_STYLE));
-        const centered = { x: x + width / 2, align: 'center' } as const;
+        const suffixWidth = frame.measureText(suffix, CAPTION_STYLE);
+        const fullWidth = frame.measureText(value, FIGURE_STYLE);
+        const scale = Math.min(1, (textWidth - suffixWidth) / fullWidth);
+        const centerX = x + width / 2;
+        const valueEnd = { x: centerX + (fullWidth * scale - suffixWidth) / 2, y: top + 25 };
         const size = FIGURE_STYLE.size * scale;
-        canvas.drawText(value, { ...FIGURE_STYLE, ...centered, size, y: top + 25 });
-        drawLines(canvas, labels[index], { ...CAPTION_STYLE, ...centered, y: top + 31 });
+        canvas.drawText(value, { ...FIGURE_STYLE, ...valueEnd, size, align: 'right' });
+        if (suffix) canvas.drawText(suffix, { ...CAPTION_STYLE, ...valueEnd });
+        drawLines(canvas, labels[index], {
+          ...CAPTION_STYLE,
+          x: centerX,
+          y: top + 31,
+          align: 'center',
+        });
       });
     },
   };

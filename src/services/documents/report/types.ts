@@ -23,6 +23,12 @@ export interface ReportBar {
   markerRatio?: number;
 }
 
+export interface ReportFigure {
+  value: string;
+  suffix?: string;
+  label: string;
+}
+
 export interface ReportTitle {
   title: string;
   subtitle?: string;
@@ -33,7 +39,7 @@ export type ReportBlock =
   | { kind: 'heading'; text: string; level?: 1 | 2 }
   | { kind: 'paragraph'; text: string; tone?: ReportTone }
   /** One row of up to six tiles. */
-  | { kind: 'figures'; figures: { value: string; label: string }[] }
+  | { kind: 'figures'; figures: ReportFigure[] }
   /** Cells wrap, and the header repeats on every page. */
   | { kind: 'table'; columns: ReportColumn[]; rows: ReportCell[][] }
   | { kind: 'bars'; bars: ReportBar[] }
