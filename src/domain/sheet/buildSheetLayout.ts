@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { indexBy } from '../common/collections';
 import { OPTION_LETTERS } from '../common/optionLetters';
 import type { Result } from '../common/result';
@@ -6,10 +8,9 @@ import type { PaperSize } from '../settings/records';
 import { createBox, PAPER_DIMENSIONS } from './builder/dimensions';
 import { layOutAnswers } from './builder/layOutAnswers';
 import { layOutIdentity } from './builder/layOutIdentity';
-import type { Marker, SheetLayout } from './layout';
+import { type Marker, MARKER_SIZE, type SheetLayout } from './layout';
 import { computeTag, SHEET_FORMAT_VERSION } from './sheetCode';
 
-const MARKER_SIZE = 12;
 const MARKER_INSET = 14;
 const CONTENT_TOP = 34;
 const CONTENT_BOTTOM_MARGIN = 23;
@@ -75,14 +76,14 @@ export function buildSheetLayout({
       groups: [...identity.groups, ...section.groups],
     })),
   };
-  const layoutTag = computeTag('layoutTag', JSON.stringify(content));
+  const id = bytesToHex(sha256(utf8ToBytes(JSON.stringify(content))));
   return {
     ok: true,
     value: {
-      id: `${generation.id}:${layoutTag}`,
+      id,
       examTag: computeTag('examTag', generation.examId),
       generationTag: computeTag('generationTag', generation.id),
-      layoutTag,
+      layoutTag: computeTag('layoutTag', id),
       ...content,
     },
   };

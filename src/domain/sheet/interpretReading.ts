@@ -20,6 +20,8 @@ export interface PageInterpretation {
   /** In the roster's spelling when it is on the roster. */
   studentNumber: string;
   numberDoubt: NumberDoubt | null;
+  /** True on a named sheet, where the number cannot be a slip of the student's. */
+  isNumberPrinted: boolean;
   booklet: BookletLetter | null;
   bookletDoubt: 'blank' | 'unclear' | null;
   /** One for each question of the exam; those on other pages are `missing`. */
@@ -96,6 +98,7 @@ function interpretAnswers({ groups, layout, pageIndex }: SheetReading): SheetAns
 export function interpretReading(reading: SheetReading, roster: RosterIndex): PageInterpretation {
   return {
     ...interpretNumber(reading, roster),
+    isNumberPrinted: reading.isNamed,
     ...interpretBooklet(reading),
     answers: interpretAnswers(reading),
   };

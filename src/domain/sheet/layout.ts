@@ -80,6 +80,7 @@ export interface SheetLayout extends SheetTags {
   pages: SheetPage[];
 }
 
+export const MARKER_SIZE = 12;
 /** A marker is a black disc in a white ring in a black ring. Radii are fractions of the outer one. */
 export const MARKER_CORE_RATIO = 0.44;
 export const MARKER_GAP_RATIO = 0.73;

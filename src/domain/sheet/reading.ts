@@ -36,6 +36,8 @@ export interface PageGeometry {
 export interface SheetReading {
   layout: SheetLayout;
   pageIndex: number;
+  /** True for a named sheet, whose number and booklet were printed, not marked by hand. */
+  isNamed: boolean;
   groups: GroupReading[];
   geometry: PageGeometry;
 }

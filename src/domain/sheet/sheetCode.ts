@@ -12,13 +12,16 @@ export const SHEET_FORMAT_VERSION = 1;
 
 export interface SheetCode extends SheetTags {
   formatVersion: number;
+  /** 1 on a named sheet, whose number and booklet are printed; otherwise 0. */
+  namedFlag: number;
   pageIndex: number;
 }
 
 const FIELD_BIT_COUNTS: Record<keyof SheetCode, number> = {
   formatVersion: 4,
   examTag: 12,
-  generationTag: 7,
+  generationTag: 6,
+  namedFlag: 1,
   layoutTag: 20,
   pageIndex: 5,
 };
@@ -82,16 +85,20 @@ export function encodeSheetCode(code: SheetCode): number[] {
 export function decodeSheetCode(bits: number[]): SheetCode | null {
   const payload = bits.slice(0, -CHECKSUM_BIT_COUNT);
   if (computeChecksum(payload) !== convertToNumber(bits.slice(-CHECKSUM_BIT_COUNT))) return null;
-  const code = { formatVersion: 0, examTag: 0, generationTag: 0, layoutTag: 0, pageIndex: 0 };
-  for (const field of FIELDS) {
-    code[field] = convertToNumber(payload.splice(0, FIELD_BIT_COUNTS[field]));
-  }
-  return code;
+  const entries = FIELDS.map(field => [
+    field,
+    convertToNumber(payload.splice(0, FIELD_BIT_COUNTS[field])),
+  ]);
+  return Object.fromEntries(entries) as SheetCode;
 }
 
 /** The black cells of a page's code, in page coordinates. */
-export function listPrintedCodeCells(layout: SheetLayout, pageIndex: number): Box[] {
-  const bits = encodeSheetCode({ ...layout, pageIndex });
+export function listPrintedCodeCells(
+  layout: SheetLayout,
+  pageIndex: number,
+  isNamed: boolean,
+): Box[] {
+  const bits = encodeSheetCode({ ...layout, pageIndex, namedFlag: Number(isNamed) });
   const [topLeft, , bottomRight] = layout.markers;
   const scaleX = (bottomRight.x - topLeft.x) / CODE_FRAME.width;
   const scaleY = (bottomRight.y - topLeft.y) / CODE_FRAME.height;

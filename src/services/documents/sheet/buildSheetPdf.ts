@@ -4,7 +4,7 @@ import { createPdfDocument } from '../pdf/createPdfDocument';
 import type { PdfForm } from '../pdf/types';
 import { addSignatureList } from './addSignatureList';
 import { drawInstructions } from './drawInstructions';
-import { drawSheetPage } from './drawSheetPage';
+import { drawSheetCode, drawSheetPage } from './drawSheetPage';
 import { createUnitDisc, drawStudentIdentity } from './drawStudentIdentity';
 import { addMillimetrePage, type SheetDocument, type SheetSource } from './sheetDocument';
 
@@ -21,8 +21,14 @@ export const ONE_BLANK_SHEET: SheetSelection = {
   hasSignatureList: false,
 };
 
-function createInstructionsForm(sheet: SheetDocument, isNamed: boolean): PdfForm {
-  return sheet.pdf.createForm(sheet.layout, canvas => drawInstructions(canvas, sheet, isNamed));
+/** For each page, the parts that differ between named and blank sheets. */
+function createVariantForms(sheet: SheetDocument, isNamed: boolean): PdfForm[] {
+  return sheet.layout.pages.map((_, pageIndex) =>
+    sheet.pdf.createForm(sheet.layout, canvas => {
+      drawSheetCode(canvas, sheet, pageIndex, isNamed);
+      drawInstructions(canvas, sheet, isNamed);
+    }),
+  );
 }
 
 /** Builds the named sheets, then the blank ones, then the signature list. */
@@ -38,8 +44,8 @@ export async function buildSheetPdf(
   const pageForms = pages.map((_, pageIndex) =>
     pdf.createForm(layout, canvas => drawSheetPage(canvas, sheet, pageIndex)),
   );
-  const namedInstructions = createInstructionsForm(sheet, true);
-  const blankInstructions = createInstructionsForm(sheet, false);
+  const namedForms = createVariantForms(sheet, true);
+  const blankForms = createVariantForms(sheet, false);
   const unitDisc = createUnitDisc(pdf);
 
   const assignedStudents = students.map((student, index) => ({
@@ -52,7 +58,7 @@ export async function buildSheetPdf(
     pages.forEach((page, pageIndex) =>
       addMillimetrePage(pdf, canvas => {
         canvas.drawForm(pageForms[pageIndex]);
-        canvas.drawForm(student ? namedInstructions : blankInstructions);
+        canvas.drawForm((student ? namedForms : blankForms)[pageIndex]);
         if (student) drawStudentIdentity(canvas, { pdf, unitDisc }, page, student);
       }),
     );

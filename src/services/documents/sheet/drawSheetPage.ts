@@ -10,12 +10,20 @@ const LABEL_STYLE = { size: 2.8, face: 'bold' } as const;
 const NOTE_STYLE = { size: 2.5, color: SHEET_COLORS.muted, verticalAlign: 'middle' } as const;
 const QUESTION_NUMBER_RIGHT = 6.3;
 
-function drawMachineMarks(canvas: PdfCanvas, { layout }: SheetDocument, pageIndex: number): void {
+function drawMarkers(canvas: PdfCanvas, { layout }: SheetDocument): void {
   for (const disc of layout.markers.flatMap(listMarkerDiscs)) {
     canvas.drawCircle(disc, { fill: disc.isBlack ? SHEET_COLORS.ink : SHEET_COLORS.paper });
   }
+}
+
+export function drawSheetCode(
+  canvas: PdfCanvas,
+  { layout }: SheetDocument,
+  pageIndex: number,
+  isNamed: boolean,
+): void {
   // One path, so that no renderer leaves a hairline between adjacent cells.
-  const cellPaths = listPrintedCodeCells(layout, pageIndex).map(
+  const cellPaths = listPrintedCodeCells(layout, pageIndex, isNamed).map(
     ({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}Z`,
   );
   canvas.drawPath(cellPaths.join(''), { fill: SHEET_COLORS.ink });
@@ -81,10 +89,10 @@ function drawWriteIns(canvas: PdfCanvas, { context: { t } }: SheetDocument, page
   }
 }
 
-/** Draws, in millimetres, everything that a page has in common for all students. */
+/** Draws, in millimetres, what named and blank copies of a page have in common. */
 export function drawSheetPage(canvas: PdfCanvas, sheet: SheetDocument, pageIndex: number): void {
   const { pages } = sheet.layout;
-  drawMachineMarks(canvas, sheet, pageIndex);
+  drawMarkers(canvas, sheet);
   drawHeading(canvas, sheet, sheet.context.t('sheet.print.caption'));
   drawIdentityFields(canvas, sheet, pages[pageIndex]);
   drawGroups(canvas, sheet, pages[pageIndex]);

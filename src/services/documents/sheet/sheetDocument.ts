@@ -15,7 +15,7 @@ export const SHEET_COLORS = {
   /** A pale letter leaves the bubble's darkness to the student's mark. */
   bubbleLabel: '#808080',
   /** With this tint, a faint mark is enough to cross a black-and-white scanner's threshold. */
-  bubbleFill: '#e6e6e6',
+  bubbleFill: '#e9e9e9',
 };
 
 export interface SheetSource {

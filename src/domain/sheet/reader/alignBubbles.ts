@@ -1,0 +1,129 @@
+import { createRange, sumBy } from '../../common/collections';
+import type { GreyImage } from '../../image/greyImage';
+import { interpolateOffset } from '../geometry';
+import type { Bubble, Point } from '../layout';
+import type { Displacement, PageGeometry } from '../reading';
+import type { BubbleGraph } from './bubbleGraph';
+import { fitRing } from './fitRing';
+import { createBubbleFrame, createPolarPoint } from './sampling';
+
+// Distances in these constants are in bubble radii.
+const MIN_RING_CONTRAST = 0.025;
+const MAX_FIT_ERROR = 0.07;
+/** A ring found further than this from where it was expected is fitted again from there. */
+const REFIT_SHIFT = 0.22;
+const MAX_NEIGHBOUR_DISAGREEMENT = 0.3;
+/** Under half the distance between bubbles, so that the search cannot settle on the next one. */
+const MAX_SEARCH_DISTANCE = 1.3;
+const SEARCH_STARTS = [
+  { x: 0, y: 0 },
+  ...createRange(6).map(index => createPolarPoint(0.5, (index * Math.PI) / 3)),
+  ...createRange(12).map(index => createPolarPoint(1, (index * Math.PI) / 6)),
+];
+
+export interface AlignedBubble extends Displacement {
+  radius: number;
+  ringContrast: number;
+  /** False when the offset comes from the neighbours, as it does for most filled bubbles. */
+  isRingFound: boolean;
+}
+
+interface AlignmentInput extends PageGeometry {
+  image: GreyImage;
+}
+
+function fitBubble(
+  input: AlignmentInput,
+  bubble: Bubble,
+  offset: Point,
+  canRefit: boolean,
+): AlignedBubble {
+  const { x, y, radius } = bubble;
+  const frame = createBubbleFrame(input.homography, x + offset.x, y + offset.y, radius);
+  const { shiftX, shiftY, contrast, error } = fitRing(input.image, frame);
+  const offsetX = offset.x + shiftX * radius;
+  const offsetY = offset.y + shiftY * radius;
+  const isCentred = shiftX * shiftX + shiftY * shiftY <= REFIT_SHIFT * REFIT_SHIFT;
+  const isVisible = contrast >= MIN_RING_CONTRAST;
+  if (canRefit && isVisible && !isCentred) {
+    return fitBubble(input, bubble, { x: offsetX, y: offsetY }, false);
+  }
+  const isRingFound = isVisible && isCentred && error <= MAX_FIT_ERROR;
+  return { x, y, radius, offsetX, offsetY, ringContrast: contrast, isRingFound };
+}
+
+/** The mean offset of those of `indexes` whose ring has been found, or null when there is none. */
+function averageOffsets(fits: AlignedBubble[], indexes: number[]): Point | null {
+  let sumX = 0;
+  let sumY = 0;
+  let totalWeight = 0;
+  for (let rank = 0; rank < indexes.length; rank++) {
+    if (indexes[rank] >= fits.length) continue;
+    const { isRingFound, offsetX, offsetY, ringContrast } = fits[indexes[rank]];
+    if (!isRingFound) continue;
+    sumX += offsetX * ringContrast;
+    sumY += offsetY * ringContrast;
+    totalWeight += ringContrast;
+  }
+  return totalWeight > 0 ? { x: sumX / totalWeight, y: sumY / totalWeight } : null;
+}
+
+function estimateDistantOffset(input: AlignmentInput, fits: AlignedBubble[], { x, y }: Point) {
+  return interpolateOffset([...input.displacements, ...fits.filter(fit => fit.isRingFound)], x, y);
+}
+
+/**
+ * Finds the offset of a cluster of bubbles that has no aligned neighbour. They are searched for
+ * together, since any one of them may be filled.
+ */
+function searchCluster(input: AlignmentInput, cluster: Bubble[], expected: Point): Point {
+  const { radius } = cluster[0];
+  let best = { offset: expected, contrastSum: 0 };
+  for (const { x, y } of SEARCH_STARTS) {
+    const start = { x: expected.x + x * radius, y: expected.y + y * radius };
+    const fits = cluster
+      .map(bubble => fitBubble(input, bubble, start, true))
+      .filter(fit => fit.isRingFound);
+    const offset = averageOffsets(fits, [...fits.keys()]);
+    if (
+      !offset ||
+      Math.hypot(offset.x - expected.x, offset.y - expected.y) > MAX_SEARCH_DISTANCE * radius
+    )
+      continue;
+    if (fits.length > cluster.length / 2) return offset;
+    const contrastSum = sumBy(fits, fit => fit.ringContrast);
+    if (contrastSum > best.contrastSum) best = { offset, contrastSum };
+  }
+  return best.offset;
+}
+
+/**
+ * Follows the printed rings from each bubble to the next. Four markers fix a flat page only: a
+ * curl or a fold moves bubbles by a radius or more.
+ */
+export function alignBubbles(
+  input: AlignmentInput,
+  { bubbles, neighbourIndexes }: BubbleGraph,
+): AlignedBubble[] {
+  const fits: AlignedBubble[] = [];
+  function searchAround(index: number): Point {
+    const nearIndexes = [index, ...neighbourIndexes[index]];
+    const clusterIndexes = new Set([index, ...nearIndexes.flatMap(near => neighbourIndexes[near])]);
+    const cluster = [...clusterIndexes].map(clusterIndex => bubbles[clusterIndex]);
+    return searchCluster(input, cluster, estimateDistantOffset(input, fits, bubbles[index]));
+  }
+
+  bubbles.forEach((bubble, index) => {
+    const expected = averageOffsets(fits, neighbourIndexes[index]) ?? searchAround(index);
+    fits.push(fitBubble(input, bubble, expected, true));
+  });
+
+  return fits.map((fit, index) => {
+    const expected =
+      averageOffsets(fits, neighbourIndexes[index]) ?? estimateDistantOffset(input, fits, fit);
+    const disagreement = Math.hypot(fit.offsetX - expected.x, fit.offsetY - expected.y);
+    if (fit.isRingFound && disagreement <= MAX_NEIGHBOUR_DISAGREEMENT * fit.radius) return fit;
+    const refit = fitBubble(input, bubbles[index], expected, false);
+    return refit.isRingFound ? refit : { ...refit, offsetX: expected.x, offsetY: expected.y };
+  });
+}

@@ -1,0 +1,134 @@
+import type { GreyImage } from '../../image/greyImage';
+import { type Marker, MARKER_CORE_RATIO, MARKER_GAP_RATIO } from '../layout';
+
+// Runs in the camera's frame processor: each function is a worklet and is defined before its use.
+
+/** Grid lines across the image's short side. A marker's core must span one grid step. */
+const GRID_LINE_COUNT = 150;
+const MAX_CORE_GRID_STEPS = 10;
+const MIN_CONTRAST = 24;
+const RATIO_TOLERANCE = 0.16;
+const MAX_FORESHORTENING = 2.5;
+
+interface Probe {
+  image: GreyImage;
+  /** The change in grey level that counts as an edge. */
+  edgeContrast: number;
+  maxDistance: number;
+}
+
+/**
+ * Counts the steps from (`x`, `y`) to the next edge towards light (`polarity` 1) or dark (-1).
+ * Returns 0 when there is none within `probe.maxDistance` or the image.
+ */
+function measureRun(
+  probe: Probe,
+  x: number,
+  y: number,
+  stepX: number,
+  stepY: number,
+  polarity: number,
+): number {
+  'worklet';
+  const { width, height, pixels } = probe.image;
+  const { edgeContrast } = probe;
+  let limit = probe.maxDistance;
+  if (stepX !== 0) limit = Math.min(limit, stepX > 0 ? width - 1 - x : x);
+  if (stepY !== 0) limit = Math.min(limit, stepY > 0 ? height - 1 - y : y);
+  const stride = stepY * width + stepX;
+  let offset = y * width + x;
+  let extreme = polarity * (pixels[offset] + 1);
+  for (let distance = 1; distance <= limit; distance++) {
+    offset += stride;
+    const level = polarity * (pixels[offset] + 1);
+    if (level < extreme) extreme = level;
+    else if (level - extreme > edgeContrast) return distance;
+  }
+  return 0;
+}
+
+/** Returns the steps to the outer edge, or 0 unless core, gap and ring have a marker's ratios. */
+function measureRay(probe: Probe, x: number, y: number, stepX: number, stepY: number): number {
+  'worklet';
+  const core = measureRun(probe, x, y, stepX, stepY, 1);
+  if (core === 0) return 0;
+  const gap = core + measureRun(probe, x + core * stepX, y + core * stepY, stepX, stepY, -1);
+  if (gap === core) return 0;
+  const ring = gap + measureRun(probe, x + gap * stepX, y + gap * stepY, stepX, stepY, 1);
+  const tolerance = RATIO_TOLERANCE * ring + 0.5;
+  const hasMarkerRatios =
+    ring > gap &&
+    Math.abs(core - MARKER_CORE_RATIO * ring) <= tolerance &&
+    Math.abs(gap - MARKER_GAP_RATIO * ring) <= tolerance;
+  return hasMarkerRatios ? ring : 0;
+}
+
+/** Checks four diameters through (`x`, `y`), and refines the centre from their midpoints. */
+function measureMarker(probe: Probe, x: number, y: number): Marker | null {
+  'worklet';
+  const marker = { x: x + 0.5, y: y + 0.5, size: 0 };
+  for (let direction = 0; direction < 4; direction++) {
+    const stepX = direction < 3 ? 1 : 0;
+    const stepY = direction < 3 ? direction - 1 : 1;
+    const forward = measureRay(probe, x, y, stepX, stepY);
+    const backward = forward && measureRay(probe, x, y, 0 - stepX, 0 - stepY);
+    const diameter = forward + backward;
+    if (backward === 0 || Math.abs(forward - backward) > RATIO_TOLERANCE * diameter + 1)
+      return null;
+    marker.x += (stepX * (forward - backward)) / 4;
+    marker.y += (stepY * (forward - backward)) / 4;
+    marker.size += (Math.hypot(stepX, stepY) * diameter) / 4;
+  }
+  return marker;
+}
+
+/** Moves to the middle of the dark patch around (`x`, `y`), and measures a marker there. */
+function probeDarkPatch(probe: Probe, x: number, y: number, minCoreSize: number): Marker | null {
+  'worklet';
+  const right = measureRun(probe, x, y, 1, 0, 1);
+  const left = right && measureRun(probe, x, y, -1, 0, 1);
+  if (left === 0 || left + right < minCoreSize) return null;
+  const centerX = x + ((right - left) >> 1);
+  const down = measureRun(probe, centerX, y, 0, 1, 1);
+  const up = down && measureRun(probe, centerX, y, 0, -1, 1);
+  if (up === 0 || (up + down) * MAX_FORESHORTENING < left + right) return null;
+  const centerY = y + ((down - up) >> 1);
+  const shiftX =
+    measureRun(probe, centerX, centerY, 1, 0, 1) - measureRun(probe, centerX, centerY, -1, 0, 1);
+  return measureMarker(probe, centerX + (shiftX >> 1), centerY);
+}
+
+function isInsideAnyMarker(markers: Marker[], x: number, y: number): boolean {
+  'worklet';
+  for (let index = 0; index < markers.length; index++) {
+    const marker = markers[index];
+    if (y - marker.y < marker.size && Math.hypot(x - marker.x, y - marker.y) < marker.size / 2) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Samples `image` on a sparse grid, and probes each sample much darker than those to its left. */
+export function findMarkerCandidates(image: GreyImage): Marker[] {
+  'worklet';
+  const { width, height, pixels } = image;
+  const gridStep = Math.max(2, Math.floor(Math.min(width, height) / GRID_LINE_COUNT));
+  const probe = { image, edgeContrast: 0, maxDistance: MAX_CORE_GRID_STEPS * gridStep };
+  const markers: Marker[] = [];
+  for (let y = gridStep; y < height; y += gridStep) {
+    const rowOffset = y * width;
+    let paperLevel = 0;
+    for (let x = 0; x < width; x += gridStep) {
+      const level = pixels[rowOffset + x];
+      paperLevel -= paperLevel >> 4;
+      if (level >= paperLevel) paperLevel = level;
+      else if (level * 2 < paperLevel && paperLevel - level >= MIN_CONTRAST) {
+        probe.edgeContrast = ((paperLevel - level) >> 2) + 3;
+        const marker = probeDarkPatch(probe, x, y, gridStep);
+        if (marker && !isInsideAnyMarker(markers, marker.x, marker.y)) markers.push(marker);
+      }
+    }
+  }
+  return markers;
+}
