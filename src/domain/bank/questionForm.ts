@@ -1,9 +1,11 @@
 import * as z from 'zod';
-import { MAX_QUESTION_POINTS, parsePoints, toDecimal } from '../common/points';
+import { parsePoints, toDecimal } from '../common/points';
 import { createTextSchema } from '../common/validation';
 import {
+  areValidPoints,
   collapseWhitespace,
   findContentIssues,
+  isCourseWeek,
   MAX_TOPIC_LENGTH,
   type QuestionDraft,
 } from './questionRules';
@@ -36,22 +38,17 @@ export function toQuestionContent(values: z.infer<typeof contentFieldsSchema>) {
   };
 }
 
-/** Returns null unless `text` is above zero and within the limit. */
-export function parseQuestionPoints(text: string) {
-  const points = parsePoints(text);
-  return points && points <= MAX_QUESTION_POINTS ? points : null;
-}
-
 export function createQuestionFormSchema(weekCount: number) {
   return contentFieldsSchema
     .extend({
       topic: createTextSchema(MAX_TOPIC_LENGTH),
-      week: z.string().refine(text => {
-        const week = Number(text);
-        return Number.isInteger(week) && week >= 1 && week <= weekCount;
-      }, 'bank.issues.weekRange'),
+      week: z
+        .string()
+        .refine(text => isCourseWeek(Number(text), weekCount), 'bank.issues.weekRange'),
       outcomeIds: z.array(z.string()),
-      points: z.string().refine(parseQuestionPoints, 'bank.issues.pointsRange'),
+      points: z
+        .string()
+        .refine(text => areValidPoints(parsePoints(text) ?? 0), 'bank.issues.pointsRange'),
       estimatedDifficulty: z.enum(DIFFICULTIES).nullable(),
     })
     .superRefine((values, context) => {

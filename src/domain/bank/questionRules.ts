@@ -1,4 +1,5 @@
 import { MAX_OPTION_COUNT, MIN_OPTION_COUNT } from '../common/optionLetters';
+import { MAX_QUESTION_POINTS, type Points } from '../common/points';
 import type { Question, QuestionContent } from './records';
 
 export const MAX_STEM_LENGTH = 10_000;
@@ -30,6 +31,14 @@ export interface ContentIssue {
 /** Case is kept, because "Co" and "CO" are different options. */
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+export function isCourseWeek(week: number, weekCount: number): boolean {
+  return Number.isInteger(week) && week >= 1 && week <= weekCount;
+}
+
+export function areValidPoints(points: Points): boolean {
+  return points > 0 && points <= MAX_QUESTION_POINTS;
 }
 
 function findOptionIssues(options: readonly string[]): ContentIssue[] {

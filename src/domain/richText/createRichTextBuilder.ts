@@ -55,21 +55,24 @@ export function createRichTextBuilder() {
     if (!endParagraph() && isBlankLine(blocks.at(-1))) blocks.pop();
   }
 
+  function addBlock(block: Exclude<Block, Paragraph>): void {
+    endText();
+    blocks.push(block);
+  }
+
   return {
     endParagraph,
-    addLineBreak,
     addText(text: string, style: TextStyle = {}): void {
       text.split('\n').forEach((line, index) => {
         if (index > 0) addLineBreak();
         addSpan(line.replaceAll('\t', TAB_SPACES), style);
       });
     },
-    addFormula(tex: string): void {
-      inlines.push({ kind: 'formula', tex });
-    },
-    addBlock(block: Exclude<Block, Paragraph>): void {
-      endText();
-      blocks.push(block);
+    addBlock,
+    addFormula(tex: string, isDisplayed = false): void {
+      if (tex === '') return;
+      if (isDisplayed) addBlock({ kind: 'display', formula: { kind: 'formula', tex } });
+      else inlines.push({ kind: 'formula', tex });
     },
     build(): RichText {
       endText();

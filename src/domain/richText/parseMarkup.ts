@@ -6,7 +6,7 @@ import {
   DOLLAR_FORMULA,
   ESCAPE,
   PICTURE,
-  removeFormulaDelimiters,
+  parseFormula,
   STYLE_TAG,
 } from './markupSyntax';
 import { parsePicture } from './pictureMarkup';
@@ -52,14 +52,6 @@ function pairDelimiters(parts: readonly string[]): Map<number, number> {
   return openerIndexes;
 }
 
-/** Adds the match of one of the formula patterns, delimiters included. */
-export function addDelimitedFormula(builder: RichTextBuilder, source: string): void {
-  const tex = removeFormulaDelimiters(source);
-  if (source.startsWith('$$') || source.startsWith('\\[')) {
-    builder.addBlock({ kind: 'display', formula: { kind: 'formula', tex } });
-  } else builder.addFormula(tex);
-}
-
 function addToken(builder: RichTextBuilder, token: string, style: TextStyle): void {
   if (token.startsWith('```')) {
     builder.endParagraph();
@@ -68,7 +60,10 @@ function addToken(builder: RichTextBuilder, token: string, style: TextStyle): vo
   else if (token[0] === '!') builder.addBlock(parsePicture(token));
   else if (token[0] === '*' || token[0] === '<') builder.addText(token, style);
   else if (token.length === 2) builder.addText(token[1], style);
-  else addDelimitedFormula(builder, token);
+  else {
+    const { tex, isDisplayed } = parseFormula(token);
+    builder.addFormula(tex, isDisplayed);
+  }
 }
 
 /** Parses any string. A delimiter with no partner is ordinary text. */

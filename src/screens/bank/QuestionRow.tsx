@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { RichText } from '../../components/RichText';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
-import type { QuestionBank } from '../../domain/bank/questionBank';
+import { listOutcomeCodes, type QuestionBank } from '../../domain/bank/questionBank';
 import { listPictureIds } from '../../domain/bank/questionPictures';
 import type { Question } from '../../domain/bank/records';
 import { useLocale } from '../../hooks/useLocale';
@@ -31,9 +31,7 @@ export const QuestionRow = memo(function QuestionRow({
   onLongPress,
 }: QuestionRowProps) {
   const { t } = useLocale();
-  const outcomeCodes = bank.outcomes
-    .filter(outcome => question.outcomeIds.includes(outcome.id))
-    .map(outcome => outcome.code);
+  const outcomeCodes = listOutcomeCodes(question, bank.outcomes);
 
   return (
     <Touchable
