@@ -36,13 +36,13 @@ export interface ProgramAttainment extends Attainment {
 }
 
 /** The share of points earned on each outcome's questions, over complete results. */
-export function computeLearningAttainments(
+export function computeCourseAttainment(
   outcomes: readonly LearningOutcome[],
   gradedExams: readonly GradedExam[],
-  target: AttainmentTarget = DEFAULT_ATTAINMENT_TARGET,
-): LearningAttainment[] {
-  const { itemTallies, studentTallies } = tallyOutcomePoints(gradedExams);
-  return outcomes.map(outcome => {
+  target: AttainmentTarget,
+): { items: ItemTally[]; learningAttainments: LearningAttainment[] } {
+  const { itemTallies, studentTallies } = tallyOutcomePoints(outcomes, gradedExams);
+  const learningAttainments = outcomes.map(outcome => {
     const studentRatios = new Map<string, number>();
     let earnedPoints = 0;
     let possiblePoints = 0;
@@ -55,7 +55,7 @@ export function computeLearningAttainments(
     });
     return {
       outcome,
-      items: itemTallies.filter(({ item }) => item.outcomeIds.includes(outcome.id)),
+      items: itemTallies.filter(({ outcomeIds }) => outcomeIds.includes(outcome.id)),
       earnedPoints,
       possiblePoints,
       ratio: possiblePoints > 0 ? earnedPoints / possiblePoints : null,
@@ -63,6 +63,16 @@ export function computeLearningAttainments(
       ...compareWithTarget([...studentRatios.values()], target),
     };
   });
+  return { items: itemTallies, learningAttainments };
+}
+
+/** `gradedExams` may be one exam or all of a course's. */
+export function computeLearningAttainments(
+  outcomes: readonly LearningOutcome[],
+  gradedExams: readonly GradedExam[],
+  target: AttainmentTarget = DEFAULT_ATTAINMENT_TARGET,
+): LearningAttainment[] {
+  return computeCourseAttainment(outcomes, gradedExams, target).learningAttainments;
 }
 
 /** Unassessed learning outcomes are left out, with their weights. */

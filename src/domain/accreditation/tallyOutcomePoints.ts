@@ -1,9 +1,9 @@
-import { indexBy } from '../common/collections';
 import type { Points } from '../common/points';
 import { normalizeStudentNumber } from '../course/studentNumber';
 import type { BookletLetter, Exam, ExamGeneration, ExamItem } from '../exam/records';
 import type { GradedExam, GradedResult } from '../grading/gradeExam';
 import { isScoreComplete } from '../grading/scoreResult';
+import type { LearningOutcome } from '../outcomes/records';
 
 export interface PointTally {
   earnedPoints: Points;
@@ -14,8 +14,12 @@ export interface PointTally {
 export interface ItemTally extends PointTally {
   exam: Exam;
   item: ExamItem;
-  /** The first booklet that has the item, in the latest generation with results. */
-  booklet: BookletLetter;
+  /** The existing outcomes that the item measures, whether frozen with it or linked later. */
+  outcomeIds: string[];
+  /** The latest generation in which the item was graded. Null when the exam has only one. */
+  generationNumber: number | null;
+  /** That generation's first booklet with the item. Null when it has only one. */
+  booklet: BookletLetter | null;
   /** Counted from 1 in `booklet`. */
   questionNumber: number;
   studentCount: number;
@@ -28,47 +32,57 @@ interface OutcomePoints {
   studentTallies: Map<string, Map<string, PointTally>>;
 }
 
-/** Generations share an item's tally unless its outcomes changed between them. */
-function getTallyKey(item: ExamItem): string {
-  return [item.id, ...item.outcomeIds].join();
-}
-
 /** Returns a tally for each index of `generation.items`, adding new ones to `talliesByKey`. */
 function registerItemTallies(
-  exam: Exam,
+  { exam, generations }: GradedExam,
   generation: ExamGeneration,
+  outcomes: readonly LearningOutcome[],
   talliesByKey: Map<string, ItemTally>,
-): (ItemTally | undefined)[] {
-  const itemsById = indexBy(generation.items, item => item.id);
+): ItemTally[] {
+  const itemIndexesById = new Map(generation.items.map((item, index) => [item.id, index]));
+  const itemTallies: ItemTally[] = [];
   for (const { letter, entries } of generation.booklets) {
-    entries.forEach(({ itemId }, index) => {
-      const item = itemsById.get(itemId);
-      if (!item || talliesByKey.has(getTallyKey(item))) return;
-      talliesByKey.set(getTallyKey(item), {
+    entries.forEach(({ itemId }, printedIndex) => {
+      const itemIndex = itemIndexesById.get(itemId);
+      if (itemIndex === undefined || itemTallies[itemIndex]) return;
+      const item = generation.items[itemIndex];
+      const outcomeIds = outcomes
+        .filter(
+          ({ id, linkedItemIds }) =>
+            item.outcomeIds.includes(id) || linkedItemIds?.includes(itemId),
+        )
+        .map(({ id }) => id);
+      // Generations share an item's tally unless its outcomes changed between them.
+      const key = [itemId, ...outcomeIds].join();
+      itemTallies[itemIndex] = talliesByKey.get(key) ?? {
         exam,
         item,
-        booklet: letter,
-        questionNumber: index + 1,
+        outcomeIds,
+        generationNumber: generations.length > 1 ? generation.sequenceNumber : null,
+        booklet: generation.booklets.length > 1 ? letter : null,
+        questionNumber: printedIndex + 1,
         studentCount: 0,
         earnedPoints: 0,
         possiblePoints: 0,
-      });
+      };
+      talliesByKey.set(key, itemTallies[itemIndex]);
     });
   }
-  return generation.items.map(item => talliesByKey.get(getTallyKey(item)));
+  return itemTallies;
 }
 
 function addResult(
   { score }: GradedResult,
-  itemTallies: readonly (ItemTally | undefined)[],
+  itemTallies: readonly ItemTally[],
   talliesByOutcomeId: Map<string, PointTally>,
 ): void {
   // Indexed loops: iterators are several times slower without a JIT.
   for (let answerIndex = 0; answerIndex < score.answers.length; answerIndex++) {
     const { entry, earnedPoints } = score.answers[answerIndex];
     const itemTally = itemTallies[entry.itemIndex];
-    if (entry.isVoided || !itemTally) continue;
-    const { points, outcomeIds } = entry.item;
+    if (entry.isVoided) continue;
+    const { points } = entry.item;
+    const { outcomeIds } = itemTally;
     itemTally.studentCount++;
     itemTally.earnedPoints += earnedPoints;
     itemTally.possiblePoints += points;
@@ -85,9 +99,13 @@ function addResult(
 }
 
 /** Sums the points of every complete result in `gradedExams`, by item and by student. */
-export function tallyOutcomePoints(gradedExams: readonly GradedExam[]): OutcomePoints {
+export function tallyOutcomePoints(
+  outcomes: readonly LearningOutcome[],
+  gradedExams: readonly GradedExam[],
+): OutcomePoints {
   const points: OutcomePoints = { itemTallies: [], studentTallies: new Map() };
-  for (const { exam, generations, gradedResults } of gradedExams) {
+  for (const gradedExam of gradedExams) {
+    const { generations, gradedResults } = gradedExam;
     const completeResults = gradedResults.filter(({ score }) => isScoreComplete(score));
     const talliesByKey = new Map<string, ItemTally>();
     const latestFirst = [...generations].sort(
@@ -96,7 +114,7 @@ export function tallyOutcomePoints(gradedExams: readonly GradedExam[]): OutcomeP
     for (const generation of latestFirst) {
       const results = completeResults.filter(({ result }) => result.generationId === generation.id);
       if (results.length === 0) continue;
-      const itemTallies = registerItemTallies(exam, generation, talliesByKey);
+      const itemTallies = registerItemTallies(gradedExam, generation, outcomes, talliesByKey);
       for (const gradedResult of results) {
         const { studentNumber, id } = gradedResult.result;
         const studentKey = normalizeStudentNumber(studentNumber) || id;

@@ -3,6 +3,8 @@ import { foldText } from '../common/text';
 import { createRequiredTextSchema } from '../common/validation';
 import type { LearningOutcome, OutcomeWeight } from './records';
 
+export const MAX_OUTCOME_TEXT_LENGTH = 1000;
+
 /** `usedCodes` are the codes of the other outcomes in the same list. */
 export function createOutcomeFormSchema(usedCodes: readonly string[]) {
   const foldedCodes = new Set(usedCodes.map(foldText));
@@ -11,7 +13,7 @@ export function createOutcomeFormSchema(usedCodes: readonly string[]) {
       code => !foldedCodes.has(foldText(code)),
       'outcomes.form.codeInUse',
     ),
-    text: createRequiredTextSchema(1000),
+    text: createRequiredTextSchema(MAX_OUTCOME_TEXT_LENGTH),
   });
 }
 
@@ -23,6 +25,13 @@ export function suggestOutcomeCode(prefix: string, usedCodes: readonly string[])
   let suffix = 1;
   while (foldedCodes.has(foldText(`${prefix}${suffix}`))) suffix++;
   return `${prefix}${suffix}`;
+}
+
+export function findOutcomeByCode<Outcome extends OutcomeFormValues>(
+  outcomes: readonly Outcome[],
+  code: string,
+): Outcome | undefined {
+  return outcomes.find(outcome => foldText(outcome.code) === foldText(code));
 }
 
 type OutcomeWeights = LearningOutcome['programOutcomeWeights'];

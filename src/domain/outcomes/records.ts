@@ -13,6 +13,8 @@ export interface LearningOutcome extends CourseRecord {
   text: string;
   /** The mapping to program outcomes, by program outcome id. */
   programOutcomeWeights: Partial<Record<string, OutcomeWeight>>;
+  /** Exam items that the instructor linked to the outcome after their exam was frozen. */
+  linkedItemIds?: string[];
 }
 
 export interface OutcomeRecords {

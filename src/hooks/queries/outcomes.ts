@@ -1,9 +1,11 @@
 import {
+  cycleOutcomeWeight,
   deleteLearningOutcome,
   deleteProgramOutcome,
   listLearningOutcomes,
   listProgramOutcomes,
   saveLearningOutcome,
+  saveOutcomeList,
   saveProgramOutcome,
 } from '../../services/outcomes/outcomes';
 import { useWorkspaceAction } from './useWorkspaceAction';
@@ -35,6 +37,14 @@ export function useDeleteProgramOutcome() {
 
 export function useSaveLearningOutcome() {
   return useWorkspaceAction(saveLearningOutcome);
+}
+
+export function useSaveOutcomeList() {
+  return useWorkspaceAction(saveOutcomeList);
+}
+
+export function useCycleOutcomeWeight() {
+  return useWorkspaceAction(cycleOutcomeWeight);
 }
 
 export function useDeleteLearningOutcome() {

@@ -1,8 +1,9 @@
 export type AccreditationParams = {
   ProgramOutcomes: undefined;
-  /** Covers every course unless `courseId` names one. */
-  ProgramOutcome: { programOutcomeId: string; courseId?: string };
+  /** Covers every course unless `courseId` or `term` narrows it. */
+  ProgramOutcome: { programOutcomeId: string; courseId?: string; term?: string };
   LearningOutcome: { courseId: string; outcomeId: string };
+  LinkQuestions: { courseId: string; outcomeId: string };
   MappingMatrix: { courseId: string };
   Evidence: { evidenceId: string };
 };

@@ -9,6 +9,8 @@ interface LearningOutcomeDialogProps {
   outcome?: LearningOutcome;
   outcomes: readonly LearningOutcome[];
   onClose(): void;
+  /** Defaults to `onClose`. */
+  onDeleted?(): void;
 }
 
 export function LearningOutcomeDialog({
@@ -16,6 +18,7 @@ export function LearningOutcomeDialog({
   outcome,
   outcomes,
   onClose,
+  onDeleted = onClose,
 }: LearningOutcomeDialogProps) {
   const saveOutcome = useSaveLearningOutcome();
   const deleteOutcome = useDeleteLearningOutcome();
@@ -30,11 +33,11 @@ export function LearningOutcomeDialog({
       hasOtherChanges={editedWeights !== undefined}
       onSave={values =>
         saveOutcome.mutate(
-          { ...values, id: outcome?.id, courseId, programOutcomeWeights },
+          { ...outcome, ...values, courseId, programOutcomeWeights },
           { onSuccess: onClose },
         )
       }
-      onDelete={() => outcome && deleteOutcome.mutate(outcome, { onSuccess: onClose })}
+      onDelete={() => outcome && deleteOutcome.mutate(outcome, { onSuccess: () => onDeleted() })}
       onClose={onClose}
     >
       <MappingEditor weights={programOutcomeWeights} onChange={setEditedWeights} />

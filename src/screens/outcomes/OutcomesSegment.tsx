@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import type { LearningOutcome } from '../../domain/outcomes/records';
 import { useLearningOutcomes, useProgramOutcomes } from '../../hooks/queries/outcomes';
 import { useLocale } from '../../hooks/useLocale';
 import { LearningOutcomeDialog } from './LearningOutcomeDialog';
+import { OutcomeListDialog } from './OutcomeListDialog';
 
 function MappingTags({ outcome }: { outcome: LearningOutcome }) {
   const { t } = useLocale();
@@ -31,6 +33,12 @@ function MappingTags({ outcome }: { outcome: LearningOutcome }) {
 export function OutcomesSegment({ course }: { course: Course }) {
   const { t } = useLocale();
   const [editing, setEditing] = useState<{ outcome?: LearningOutcome } | null>(null);
+  const [isPasting, setIsPasting] = useState(false);
+  const pasteButtonProps = {
+    icon: ClipboardPaste,
+    label: t('outcomes.paste.open'),
+    onPress: () => setIsPasting(true),
+  };
   const addButtonProps = {
     icon: Plus,
     label: t('outcomes.addLearning'),
@@ -52,7 +60,10 @@ export function OutcomesSegment({ course }: { course: Course }) {
             </ListRow>
           ))}
           {outcomes.length > 0 ? (
-            <Button variant="outline" {...addButtonProps} />
+            <>
+              <Button variant="outline" {...addButtonProps} />
+              <Button variant="plain" size="compact" {...pasteButtonProps} />
+            </>
           ) : (
             <EmptyState
               icon={Target}
@@ -60,7 +71,15 @@ export function OutcomesSegment({ course }: { course: Course }) {
               message={t('outcomes.empty.message')}
             >
               <Button {...addButtonProps} />
+              <Button variant="outline" {...pasteButtonProps} />
             </EmptyState>
+          )}
+          {isPasting && (
+            <OutcomeListDialog
+              courseId={course.id}
+              outcomes={outcomes}
+              onClose={() => setIsPasting(false)}
+            />
           )}
           {editing && (
             <LearningOutcomeDialog

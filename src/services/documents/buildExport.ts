@@ -25,7 +25,13 @@ interface ExportControls {
   onProgress(progress: number): void;
 }
 
-export function getExportFileName({ title, extension }: ExportRequest): string {
+export function getExportFileName({
+  title,
+  extension,
+}: {
+  title: string;
+  extension: string;
+}): string {
   const safeTitle = title.replace(/[\s\\/:*?"<>|#%]+/g, ' ').replace(/^[. ]+/, '');
   return `${safeTitle.slice(0, MAX_TITLE_LENGTH).trim() || 'Marksheaf'}.${extension}`;
 }

@@ -1,7 +1,33 @@
 import type { Student } from '../../domain/course/records';
 import { getStudentId, type RosterEntry } from '../../domain/course/roster';
+import { normalizeStudentNumber } from '../../domain/course/studentNumber';
+import { moveStudentResults } from '../grading/moveStudentResults';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
+import type { Transaction } from '../workspace/transaction';
+
+type NumberChange = Parameters<typeof moveStudentResults>[2];
+
+function isSameNumber(first: string, second: string): boolean {
+  return normalizeStudentNumber(first) === normalizeStudentNumber(second);
+}
+
+async function moveAttendanceMarks(
+  workspace: Workspace,
+  transaction: Transaction,
+  { courseId, fromNumber, toNumber }: NumberChange,
+): Promise<void> {
+  for (const session of await workspace.listRecords('attendanceSession', { courseId })) {
+    const movedMark = session.marks.find(mark => isSameNumber(mark.studentNumber, fromNumber));
+    if (!movedMark) continue;
+    const marks = session.marks.filter(mark => mark !== movedMark);
+    // A mark that the student made under the correct number stands.
+    if (!marks.some(mark => isSameNumber(mark.studentNumber, toNumber))) {
+      marks.push({ ...movedMark, studentNumber: toNumber });
+    }
+    transaction.putRecord('attendanceSession', { ...session, marks });
+  }
+}
 
 /** Changes a student's name or number. Records under the old number move to the new one. */
 export function correctStudent(
@@ -19,5 +45,8 @@ export function correctStudent(
     if (owner?.leftAt === null) throw new UserFacingError('roster.numberInUse');
     if (owner) throw new UserFacingError('roster.numberOfFormerStudent', { name: owner.name });
     transaction.deleteRecord('student', student.id);
+    const change = { courseId, fromNumber: student.number, toNumber: number };
+    await moveStudentResults(workspace, transaction, change);
+    await moveAttendanceMarks(workspace, transaction, change);
   });
 }

@@ -1,0 +1,61 @@
+import type { Attainment } from '../domain/accreditation/attainment';
+import type { AttainmentTarget } from '../domain/accreditation/attainmentTarget';
+import {
+  type AccreditationGap,
+  summarizeAttainments,
+} from '../domain/accreditation/courseAccreditation';
+import type { ItemTally } from '../domain/accreditation/tallyOutcomePoints';
+import { formatRatio, type Locale, NO_VALUE } from './describeItemAnalysis';
+import { formatPercent } from './formatNumbers';
+
+/** Has one decimal, so that 69.6% does not read as a target of 70% that was missed. */
+export function formatPreciseRatio(ratio: number | null, { language }: Locale): string {
+  return ratio === null ? NO_VALUE : formatPercent(ratio, language, 1);
+}
+
+/** The values for the `students` and `score` placeholders of a message. */
+export function formatTarget(target: AttainmentTarget, { language }: Locale) {
+  return {
+    students: formatPercent(target.studentPercent / 100, language),
+    score: formatPercent(target.scorePercent / 100, language),
+  };
+}
+
+export function listSummaryFigures(attainments: readonly Attainment[], locale: Locale) {
+  const { t } = locale;
+  const { metCount, meanRatio } = summarizeAttainments(attainments);
+  return [
+    {
+      value: t('accreditation.figures.fraction', { part: metCount, total: attainments.length }),
+      label: t('accreditation.figures.met'),
+    },
+    { value: formatRatio(meanRatio, locale.language), label: t('accreditation.figures.mean') },
+  ];
+}
+
+export function describeReach(attainment: Attainment, locale: Locale): string {
+  const { studentCount, reachedCount, reachedRatio } = attainment;
+  return locale.t('accreditation.reach', {
+    count: studentCount,
+    reached: reachedCount,
+    share: formatPreciseRatio(reachedRatio, locale),
+  });
+}
+
+/** Names the exam, with the version and booklet where the question numbers depend on them. */
+export function describeItemSource(tally: ItemTally, { t }: Locale): string {
+  const { exam, generationNumber, booklet } = tally;
+  const parts = [exam.name];
+  if (generationNumber !== null)
+    parts.push(t('accreditation.version', { number: generationNumber }));
+  if (booklet !== null) parts.push(t('accreditation.booklet', { letter: booklet }));
+  return parts.join(' · ');
+}
+
+export function describeGap(gap: AccreditationGap, { t }: Locale): string {
+  if ('codes' in gap) return t(`accreditation.gaps.${gap.kind}`, { codes: gap.codes.join(', ') });
+  if (gap.kind === 'untaggedQuestions') {
+    return t('accreditation.gaps.untaggedQuestions', { count: gap.count });
+  }
+  return t('accreditation.gaps.incompleteResults', { count: gap.count, exam: gap.exam.name });
+}
