@@ -28,6 +28,7 @@ async function generateDemoExam(context: DemoContext, exam: DemoExam, durationMi
   const { workspace, course, random } = context;
   const input = buildExamInput(context, exam);
   const pool = await loadQuestionPool(workspace, course.id);
+  if (!pool) throw new Error(`Missing demo course ${course.id}`);
   const selection = selectQuestions(pool, input.blueprint, random);
   if (!selection.ok) throw new Error(`Cannot generate ${exam.name}: ${JSON.stringify(selection)}`);
   const examId = await generateExam(workspace, { ...input, questions: selection.value }, random);
@@ -76,7 +77,7 @@ async function seedMidterm(context: DemoContext): Promise<string> {
 export const seedExams: DemoStep = async context => {
   const { workspace, course, random } = context;
   const questions = await workspace.listRecords('question', { courseId: course.id });
-  if (questions.length === 0) return;
+
   await seedQuiz(context);
   const blueprint = {
     rules: suggestRules(questions),

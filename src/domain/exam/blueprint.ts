@@ -1,4 +1,5 @@
-import type { Difficulty, Question } from '../bank/records';
+import { filterQuestions, type QuestionBank } from '../bank/questionBank';
+import type { Question } from '../bank/records';
 import { groupBy, sumBy } from '../common/collections';
 import { apportionTotal } from './apportionTotal';
 import type { Blueprint, RuleCriteria, SelectionRule } from './records';
@@ -23,28 +24,18 @@ export const EMPTY_BLUEPRINT: Blueprint = {
 };
 
 /** A course's bank, with what rules need to know about its questions. */
-export interface QuestionPool {
-  questions: readonly Question[];
-  getDifficulty(question: Question): Difficulty | null;
+export interface QuestionPool extends Pick<QuestionBank, 'questions' | 'statistics'> {
   questionIdsByExamId: ReadonlyMap<string, readonly string[]>;
 }
 
-export function excludeExams(pool: QuestionPool, examIds: readonly string[]): QuestionPool {
+export function excludeExams<Pool extends QuestionPool>(pool: Pool, examIds: string[]): Pool {
   const excludedIds = new Set(examIds.flatMap(id => pool.questionIdsByExamId.get(id) ?? []));
   if (excludedIds.size === 0) return pool;
   return { ...pool, questions: pool.questions.filter(({ id }) => !excludedIds.has(id)) };
 }
 
 export function findMatchingQuestions(pool: QuestionPool, criteria: RuleCriteria): Question[] {
-  const { topic, week, outcomeId, difficulty, type } = criteria;
-  return pool.questions.filter(
-    question =>
-      (topic === null || question.topic === topic) &&
-      (week === null || question.week === week) &&
-      (type === null || question.type === type) &&
-      (outcomeId === null || question.outcomeIds.includes(outcomeId)) &&
-      (difficulty === null || pool.getDifficulty(question) === difficulty),
-  );
+  return filterQuestions(pool, { ...criteria, searchText: '' });
 }
 
 /** Suggests rules that `questions` can always meet: one a topic, in proportion to its size. */
@@ -64,6 +55,10 @@ export function suggestRules(questions: readonly Question[]): SelectionRule[] {
     questionCount,
   );
   return topics.map(({ topic }, index) => ({ ...ANY_QUESTION, topic, count: counts[index] }));
+}
+
+export function countRequestedQuestions({ mode, rules, pickedQuestionIds }: Blueprint): number {
+  return mode === 'rules' ? sumBy(rules, rule => rule.count) : pickedQuestionIds.length;
 }
 
 /** True when two blueprints ask for the same questions, whatever they say about shuffling. */

@@ -1,5 +1,6 @@
 import type { Question, QuestionContent } from '../bank/records';
-import { createRange, indexBy } from '../common/collections';
+import { createRange, indexBy, sumBy } from '../common/collections';
+import type { Points } from '../common/points';
 import type { ExamItem, GenerationContent } from './records';
 
 const TRUE_FALSE_OPTION_COUNT = 2;
@@ -27,6 +28,10 @@ export function reuseItemIds(
     ...item,
     id: earlierItemsByIdentity.get(getIdentity(item))?.id ?? item.id,
   }));
+}
+
+export function sumPoints(items: readonly { points: Points }[]): Points {
+  return sumBy(items, item => item.points);
 }
 
 export function isWrittenItem(item: Pick<ExamItem, 'type'>): boolean {

@@ -1,4 +1,5 @@
-import type { Difficulty, QuestionContent, QuestionTags, QuestionType } from '../bank/records';
+import type { QuestionFilter } from '../bank/questionBank';
+import type { QuestionContent, QuestionTags } from '../bank/records';
 import type { CourseRecord, ExamRecord } from '../workspace/record';
 
 export const BOOKLET_LETTERS = ['A', 'B', 'C', 'D'] as const;
@@ -50,13 +51,7 @@ export interface ExamGeneration extends ExamRecord {
 export type GenerationContent = Pick<ExamGeneration, 'items' | 'booklets'>;
 
 /** A question matches when it meets every criterion that is not null. */
-export interface RuleCriteria {
-  topic: string | null;
-  week: number | null;
-  outcomeId: string | null;
-  difficulty: Difficulty | null;
-  type: QuestionType | null;
-}
+export type RuleCriteria = Omit<QuestionFilter, 'searchText'>;
 
 export interface SelectionRule extends RuleCriteria {
   count: number;

@@ -1,8 +1,13 @@
 import type { Question, QuestionType } from '../bank/records';
-import { indexBy, sumBy } from '../common/collections';
+import { indexBy } from '../common/collections';
 import { type RandomSource, shuffleItems } from '../common/random';
 import type { Result } from '../common/result';
-import { excludeExams, findMatchingQuestions, type QuestionPool } from './blueprint';
+import {
+  countRequestedQuestions,
+  excludeExams,
+  findMatchingQuestions,
+  type QuestionPool,
+} from './blueprint';
 import { matchDemands, type Shortage } from './matchDemands';
 import { type Blueprint, MAX_EXAM_QUESTION_COUNT } from './records';
 
@@ -13,7 +18,7 @@ export type SelectionFailure =
   /** The `indexes` of a shortage index the blueprint's rules. */
   | { cause: 'shortage'; shortages: Shortage[] };
 
-export type Selection = Result<Question[], SelectionFailure>;
+type Selection = Result<Question[], SelectionFailure>;
 
 function checkQuestionCount(questionCount: number): Selection | null {
   if (questionCount === 0) return { ok: false, cause: 'noQuestions' };
@@ -37,6 +42,12 @@ function selectByRules(pool: QuestionPool, blueprint: Blueprint, random: RandomS
   };
 }
 
+/** Returns questions in the order of `ids`, without those that have been deleted. */
+export function findQuestionsByIds(pool: QuestionPool, ids: readonly string[]): Question[] {
+  const questionsById = indexBy(pool.questions, question => question.id);
+  return ids.flatMap(id => questionsById.get(id) ?? []);
+}
+
 /** Chooses an exam's questions. It succeeds whenever some choice meets every rule. */
 export function selectQuestions(
   pool: QuestionPool,
@@ -44,10 +55,9 @@ export function selectQuestions(
   random: RandomSource,
 ): Selection {
   if (blueprint.mode === 'rules') {
-    const requestedCount = sumBy(blueprint.rules, rule => rule.count);
+    const requestedCount = countRequestedQuestions(blueprint);
     return checkQuestionCount(requestedCount) ?? selectByRules(pool, blueprint, random);
   }
-  const questionsById = indexBy(pool.questions, question => question.id);
-  const questions = blueprint.pickedQuestionIds.flatMap(id => questionsById.get(id) ?? []);
+  const questions = findQuestionsByIds(pool, blueprint.pickedQuestionIds);
   return checkQuestionCount(questions.length) ?? { ok: true, value: questions };
 }

@@ -8,7 +8,13 @@ import type { Unstamped } from '../../domain/workspace/record';
 import type { Workspace } from '../workspace/createWorkspace';
 import type { RecordReader } from '../workspace/recordReader';
 import type { Transaction } from '../workspace/transaction';
-import { buildExamRecord, type ExamInput, loadExistingExam, putGeneration } from './generations';
+import {
+  buildExamRecord,
+  type ExamInput,
+  loadCurrentGeneration,
+  loadExistingExam,
+  putGeneration,
+} from './generations';
 
 export interface BankExamInput extends ExamInput {
   blueprint: Blueprint;
@@ -16,11 +22,6 @@ export interface BankExamInput extends ExamInput {
 
 export async function loadBlueprint(workspace: RecordReader, examId: string): Promise<Blueprint> {
   return (await workspace.getRecord('examBlueprint', examId))?.blueprint ?? EMPTY_BLUEPRINT;
-}
-
-async function loadCurrentGeneration(workspace: RecordReader, exam: Unstamped<Exam>) {
-  if (exam.currentGenerationId === null) return null;
-  return workspace.getRecord('examGeneration', exam.currentGenerationId);
 }
 
 function putBlueprint(transaction: Transaction, exam: Unstamped<Exam>, blueprint: Blueprint): void {

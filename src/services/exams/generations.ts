@@ -19,6 +19,11 @@ export async function loadExistingExam(workspace: RecordReader, examId: string):
   return exam;
 }
 
+export async function loadCurrentGeneration(workspace: RecordReader, exam: Unstamped<Exam>) {
+  if (exam.currentGenerationId === null) return null;
+  return workspace.getRecord('examGeneration', exam.currentGenerationId);
+}
+
 export async function buildExamRecord(
   workspace: Workspace,
   { examId, courseId, details }: ExamInput,

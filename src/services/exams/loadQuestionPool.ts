@@ -1,30 +1,29 @@
-import {
-  collectQuestionStatistics,
-  rateDifficulty,
-} from '../../domain/analysis/questionStatistics';
+import type { QuestionBank } from '../../domain/bank/questionBank';
+import { groupBy } from '../../domain/common/collections';
 import type { QuestionPool } from '../../domain/exam/blueprint';
-import { loadGradedExams } from '../grading/loadGradedExam';
-import type { RecordReader } from '../workspace/recordReader';
+import type { Exam } from '../../domain/exam/records';
+import { loadQuestionBank } from '../bank/loadQuestionBank';
+import type { Workspace } from '../workspace/createWorkspace';
 
-export async function loadQuestionPool(workspace: RecordReader, courseId: string) {
-  const [questions, gradedExams] = await Promise.all([
-    workspace.listRecords('question', { courseId }),
-    loadGradedExams(workspace, courseId),
+export interface CoursePool extends QuestionBank, QuestionPool {
+  exams: Exam[];
+}
+
+export async function loadQuestionPool(
+  workspace: Workspace,
+  courseId: string,
+): Promise<CoursePool | null> {
+  const [bank, exams, generations] = await Promise.all([
+    loadQuestionBank(workspace, courseId),
+    workspace.listRecords('exam', { courseId }),
+    workspace.listRecords('examGeneration', { courseId }),
   ]);
-  const statisticsByQuestionId = collectQuestionStatistics(gradedExams);
-  const pool: QuestionPool = {
-    // Sorted, so that one seed always draws the same questions.
-    questions: questions.sort((first, second) => first.createdAt - second.createdAt),
-    getDifficulty(question) {
-      const { level } = rateDifficulty(question, statisticsByQuestionId.get(question.id));
-      return level === 'untested' ? null : level;
-    },
-    questionIdsByExamId: new Map(
-      gradedExams.map(({ exam, generations }) => [
-        exam.id,
-        generations.flatMap(({ items }) => items.flatMap(item => item.questionId ?? [])),
-      ]),
-    ),
-  };
-  return { ...pool, statisticsByQuestionId };
+  const questionIdsByExamId = new Map(
+    [...groupBy(generations, generation => generation.examId)].map(([examId, examGenerations]) => [
+      examId,
+      examGenerations.flatMap(({ items }) => items.flatMap(item => item.questionId ?? [])),
+    ]),
+  );
+  exams.sort((first, second) => first.date.localeCompare(second.date));
+  return bank && { ...bank, exams, questionIdsByExamId };
 }

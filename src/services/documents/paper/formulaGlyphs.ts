@@ -1,8 +1,8 @@
 import parseSvgPath from 'svgpath';
 import { PATH_UNITS_PER_EM, type TypesetFormula } from '../../../domain/richText/typesetText';
 
-/** A taller formula may have rows, as a matrix has, which a line break would tear apart. */
-const MAX_BREAKABLE_HEIGHT_EM = 2.55;
+/** A taller formula may be a matrix of three rows, whose middle row lies on the baseline. */
+const MAX_BREAKABLE_HEIGHT_EM = 3.8;
 /** TeX leaves this much white space only around operators and relations. */
 const MIN_BREAK_GAP = 0.3 * PATH_UNITS_PER_EM;
 
@@ -30,7 +30,7 @@ function measureGlyph(glyph: PositionedGlyph) {
   return { ...glyph, left: Math.min(...xCoordinates), right: Math.max(...xCoordinates) };
 }
 
-/** Splits `formula` at the gaps around its operators, where a line may break. */
+/** Splits `formula` at the gaps around the operators on its baseline, where a line may break. */
 export function splitFormula(formula: TypesetFormula): TypesetFormula[] {
   if (formula.height + formula.depth > MAX_BREAKABLE_HEIGHT_EM) return [formula];
   const glyphs = listGlyphs(formula)
@@ -40,7 +40,8 @@ export function splitFormula(formula: TypesetFormula): TypesetFormula[] {
   const parts = [{ left: 0, path: '' }];
   let right = glyphs[0]?.left ?? 0;
   for (const glyph of glyphs) {
-    if (glyph.left - right >= MIN_BREAK_GAP) parts.push({ left: glyph.left, path: '' });
+    const isBreakable = glyph.y === 0 && glyph.left - right >= MIN_BREAK_GAP;
+    if (isBreakable) parts.push({ left: glyph.left, path: '' });
     const part = parts[parts.length - 1];
     part.path += `M${glyph.x - part.left} ${glyph.y}${glyph.outline}`;
     right = Math.max(right, glyph.right);

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../domain/common/collections';
+import { sumPoints } from '../../../domain/exam/items';
 import type { BookletLetter } from '../../../domain/exam/records';
 import { describePoints, getStandardInstructions } from '../../../i18n/describeExam';
 import { formatDay } from '../../../i18n/formatDates';
@@ -46,11 +46,7 @@ function layOutTitle(paper: PaperContext, width: number): Box {
     formatDay(exam.date, language),
     ...(settings.durationMinutes ? [t('paper.minutes', { count: settings.durationMinutes })] : []),
     t('questions.count', { count: generation.items.length }),
-    describePoints(
-      sumBy(generation.items, item => item.points),
-      t,
-      language,
-    ),
+    describePoints(sumPoints(generation.items), t, language),
   ];
   const unbreakableFacts = facts.map(fact => fact.replace(/ /g, '\u00a0'));
   const title = stackBoxes([

@@ -1,7 +1,8 @@
 import { createRange, sumBy } from '../../../domain/common/collections';
 import type { ExamItem } from '../../../domain/exam/records';
 import type { TypesetText } from '../../../domain/richText/typesetText';
-import { describePoints, getOptionLabel } from '../../../i18n/describeExam';
+import { describePoints, listOptionMarkups } from '../../../i18n/describeExam';
+import { getBubbleLabels } from '../../../i18n/formatAnswers';
 import {
   addHangingLabel,
   type Box,
@@ -54,12 +55,15 @@ function layOutOptions(
   const optionLines = options.map(option =>
     layOutRichText({ ...frame, width: cellWidth - labelWidth - clearance }, option),
   );
+  const letters = getBubbleLabels(item, paper.t);
   const rowGap = createSpacer(OPTION_ROW_GAP_EM * fontSize);
 
   return (optionOrder: number[]): Box[] => {
     const cells = optionOrder.map((optionIndex, printedIndex) => {
-      const letter = getOptionLabel(paper.t, item.type, printedIndex);
-      const label = createTextBox(pdf, `${letter})`, { size: fontSize, face: 'bold' });
+      const label = createTextBox(pdf, `${letters[printedIndex]})`, {
+        size: fontSize,
+        face: 'bold',
+      });
       return addHangingLabel({ ...label, width: labelWidth }, optionLines[optionIndex]);
     });
     if (optionsPerRow === 1) return cells.flatMap(lines => [rowGap, ...lines]);
@@ -88,10 +92,9 @@ function layOutWritingHint(
 }
 
 async function loadItemTexts({ assets, t }: PaperContext, item: ExamItem) {
-  const optionMarkups = item.type === 'tf' ? [t('common.true'), t('common.false')] : item.options;
   const stem = await assets.loadText(item.stem);
   const options: TypesetText[] = [];
-  for (const markup of optionMarkups) options.push(await assets.loadText(markup));
+  for (const markup of listOptionMarkups(item, t)) options.push(await assets.loadText(markup));
   return { stem, options };
 }
 

@@ -1,0 +1,60 @@
+import { indexBy } from '../../common/collections';
+import type { AnswerKey } from '../../grading/answerKey';
+import { listItemSets } from '../items';
+import type { ExamItem, GenerationContent } from '../records';
+
+/** True when only keys, points or tags differ, so that one's answer sheets serve the other. */
+export function hasSameStructure(first: GenerationContent, second: GenerationContent): boolean {
+  function serializeStructure({ items, booklets }: GenerationContent): string {
+    const itemIndexes = new Map(items.map((item, index) => [item.id, index]));
+    return JSON.stringify(
+      booklets.map(({ entries }) =>
+        entries.map(({ itemId, optionOrder }) => [itemIndexes.get(itemId), optionOrder]),
+      ),
+    );
+  }
+  return serializeStructure(first) === serializeStructure(second);
+}
+
+/** Lists the answers that `typedItems`, which have the structure of `answerKey`, change. */
+export function listChangedAnswers(answerKey: AnswerKey, typedItems: readonly ExamItem[]) {
+  return answerKey.items.flatMap(({ item, itemIndex, acceptedOptionIndexes }) => {
+    const optionIndex = typedItems[itemIndex].correctOptionIndex;
+    const isChanged = optionIndex !== null && optionIndex !== acceptedOptionIndexes[0];
+    return isChanged ? [{ itemId: item.id, optionIndex }] : [];
+  });
+}
+
+/** Gives each typed item the points and tags, and if its key is the same the id, of its precursor. */
+export function inheritItemDetails(
+  typed: GenerationContent,
+  previous: GenerationContent,
+  previousKey: AnswerKey,
+): GenerationContent {
+  const keyedItems = indexBy(previousKey.items, ({ item }) => item.id);
+  const previousSets = listItemSets(previous);
+  const inheritedIds = new Map<string, string>();
+
+  const items = listItemSets(typed).flatMap((itemSet, setIndex) =>
+    itemSet.map((item, index) => {
+      const precursor = previousSets.at(setIndex)?.at(index);
+      if (precursor?.type !== item.type) return item;
+      const currentKey = keyedItems.get(precursor.id)?.acceptedOptionIndexes[0] ?? null;
+      const isUnchanged =
+        item.optionCount === precursor.optionCount &&
+        item.correctOptionIndex === precursor.correctOptionIndex &&
+        item.correctOptionIndex === currentKey;
+      if (isUnchanged) inheritedIds.set(item.id, precursor.id);
+      const { points, topic, outcomeIds } = precursor;
+      return isUnchanged ? precursor : { ...item, points, topic, outcomeIds };
+    }),
+  );
+  const booklets = typed.booklets.map(({ letter, entries }) => ({
+    letter,
+    entries: entries.map(entry => ({
+      ...entry,
+      itemId: inheritedIds.get(entry.itemId) ?? entry.itemId,
+    })),
+  }));
+  return { items, booklets };
+}
