@@ -24,7 +24,7 @@ const STATUS_TONES: Partial<Record<AnswerStatus, AnswerDescription['tone']>> = {
 };
 
 function formatKey(entry: AnswerKeyEntry, t: Locale['t']): string {
-  if (entry.item.type === 'short') return entry.item.acceptedAnswers.join(', ') || NO_VALUE;
+  if (entry.item.type === 'short') return entry.item.acceptedAnswers.at(0) || NO_VALUE;
   return formatBubbles(entry.item, listKeyBubbles(entry), t);
 }
 

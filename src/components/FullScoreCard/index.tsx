@@ -5,10 +5,10 @@ import { useLocale } from '../../hooks/useLocale';
 import { formatPoints } from '../../i18n/formatNumbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Medal } from '../Medal';
 import { Backdrop } from './Backdrop';
 import { ConfettiBurst } from './ConfettiBurst';
-import { getMedalLayout, type MedalLayout, type ResultsSize } from './medalLayout';
+import { getMedalLayout, type ResultsSize } from './medalLayout';
+import { NamedMedal } from './NamedMedal';
 
 /** The card is not virtualized, so full scorers past this count get no medal of their own. */
 const MAX_MEDAL_COUNT = 60;
@@ -34,29 +34,6 @@ interface FullScoreCardProps {
   scorers: readonly { name: string }[];
   maxPoints: Points;
   size?: ResultsSize;
-}
-
-function NamedMedal({ name, layout }: { name: string; layout: MedalLayout }) {
-  const { diameter, fontSize, cellWidth, minColumnCount, isNameBeside } = layout;
-  return (
-    <View
-      accessible
-      role="listitem"
-      className={clsx('items-center px-1', isNameBeside ? 'flex-row gap-4' : 'gap-2.5')}
-      style={{ width: cellWidth, maxWidth: `${Math.floor(100 / minColumnCount)}%` }}
-    >
-      <Medal name={name} diameter={diameter} hasTrophy />
-      <AppText
-        variant="custom"
-        color="on-gold"
-        numberOfLines={isNameBeside ? 2 : 3}
-        className={clsx('font-heading', isNameBeside ? 'flex-1' : 'self-stretch text-center')}
-        style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
-      >
-        {name}
-      </AppText>
-    </View>
-  );
 }
 
 /** The gold card that celebrates every full scorer. It renders nothing when there is none. */

@@ -32,7 +32,11 @@ function buildScoreBlocks(report: ExamReport, locale: Locale): ReportBlock[] {
   const { t } = locale;
   const { summary, histogram } = report;
   if (!summary) return [{ kind: 'paragraph', text: t('analysis.empty.title') }];
-  const figures = [...listHeadlineFigures(report, locale), ...listSpreadFigures(report, locale)];
+  const spreadFigures = listSpreadFigures(report, locale).map(figure => ({
+    ...figure,
+    label: figure.label.toLocaleLowerCase(locale.language),
+  }));
+  const figures = [...listHeadlineFigures(report, locale), ...spreadFigures];
   return [
     { kind: 'figures', figures },
     { kind: 'heading', text: t('analysis.scores') },
@@ -99,7 +103,7 @@ export function buildRankingPdf(context: DocumentContext, report: ExamReport) {
   const { t, language } = context;
   const columns = buildColumns(
     context,
-    ['rank', 0.8, 'right'],
+    ['rank', 0.9, 'center'],
     ['number', 2],
     ['name', 4.6],
     ['booklet', 1.2, 'center'],

@@ -78,7 +78,7 @@ function createAnswerSectionBuilder(locale: Locale) {
   const getPlainStem = memoize(toPlainText);
   const columns = buildColumns(
     locale,
-    ['questionNumber', 0.6, 'right'],
+    ['questionNumber', 0.6, 'center'],
     ['question', 5.6],
     ['answer', 1, 'center'],
     ['key', 1.3, 'center'],

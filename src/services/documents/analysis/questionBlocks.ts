@@ -75,11 +75,11 @@ export function buildQuestionBlocks(
 ): ReportBlock[] {
   const columns = buildColumns(
     locale,
-    ['questionNumber', 0.8, 'right'],
+    ['questionNumber', 0.8, 'center'],
     ['questionAndAnswers', 8.6],
-    ['difficulty', 1, 'right'],
-    ['discrimination', 1, 'right'],
-    ['correlation', 1, 'right'],
+    ['difficulty', 1, 'center'],
+    ['discrimination', 1, 'center'],
+    ['correlation', 1, 'center'],
     ['verdict', 2.4],
   );
   const rows = items.map(item => buildQuestionRow(item, locale));

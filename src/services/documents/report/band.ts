@@ -5,6 +5,7 @@ import type { TextOptions, TextStyle } from '../pdf/types';
 
 export const COLORS = palettes.light;
 const LINE_SPACING = 1.4;
+const MAX_UNSPLIT_LINES = 8;
 
 /** The horizontal extent of a page's content. */
 export interface Frame extends TextMeasurer {
@@ -34,4 +35,12 @@ export function drawLines(canvas: PdfCanvas, lines: readonly string[], options: 
     const y = options.y + (index + 0.5) * lineHeight;
     if (line !== '') canvas.drawText(line, { ...options, y, verticalAlign: 'middle' });
   });
+}
+
+/** Wraps text that cannot continue on another page, truncating it after `MAX_UNSPLIT_LINES`. */
+export function wrapUnsplitText(frame: Frame, text: string, style: TextStyle, maxWidth: number) {
+  const lines = frame.wrapText(text, style, maxWidth);
+  if (lines.length <= MAX_UNSPLIT_LINES) return lines;
+  const remainder = lines.splice(MAX_UNSPLIT_LINES - 1).join(' ');
+  return [...lines, frame.truncateText(remainder, style, maxWidth)];
 }

@@ -1,13 +1,14 @@
 import type { HistogramBin } from '../../../domain/analysis/descriptiveStatistics';
 import type { PdfCanvas } from '../pdf/createCanvas';
 import type { Rectangle, TextStyle } from '../pdf/types';
-import { type Band, COLORS, drawLines, type Frame, getLineHeight } from './band';
+import { type Band, COLORS, drawLines, type Frame, getLineHeight, wrapUnsplitText } from './band';
 import type { ReportBar, ReportFigure } from './types';
 
 const CAPTION_STYLE: TextStyle = { size: 7.5, color: COLORS.muted };
 const LABEL_STYLE: TextStyle = { size: 8.5 };
 const VALUE_STYLE: TextStyle = { size: 8.5, face: 'bold' };
 const FIGURE_STYLE: TextStyle = { size: 16, face: 'bold' };
+const PHRASE_SCALE = 0.65;
 const TILE_GAP = 8;
 const BAR_THICKNESS = 7;
 const HISTOGRAM_PLOT_HEIGHT = 72;
@@ -21,13 +22,13 @@ export function layOutFigures(frame: Frame, figures: readonly ReportFigure[]): B
   return {
     height,
     draw(canvas, top) {
-      figures.forEach(({ value, suffix = '' }, index) => {
+      figures.forEach(({ value, suffix = '', isPhrase }, index) => {
         const x = frame.left + index * (width + TILE_GAP);
         const tileStyle = { stroke: COLORS.divider, cornerRadius: 8 };
         canvas.drawRectangle({ x, y: top, width, height }, tileStyle);
         const suffixWidth = frame.measureText(suffix, CAPTION_STYLE);
         const fullWidth = frame.measureText(value, FIGURE_STYLE);
-        const scale = Math.min(1, (textWidth - suffixWidth) / fullWidth);
+        const scale = Math.min(isPhrase ? PHRASE_SCALE : 1, (textWidth - suffixWidth) / fullWidth);
         const centerX = x + width / 2;
         const valueEnd = { x: centerX + (fullWidth * scale - suffixWidth) / 2, y: top + 25 };
         const size = FIGURE_STYLE.size * scale;
@@ -74,7 +75,7 @@ export function layOutBars(frame: Frame, bars: readonly ReportBar[]): Band[] {
     height: BAR_THICKNESS,
   };
   return bars.map((bar, index) => {
-    const lines = frame.wrapText(bar.label, LABEL_STYLE, labelWidth);
+    const lines = wrapUnsplitText(frame, bar.label, LABEL_STYLE, labelWidth);
     const height = lines.length * getLineHeight(LABEL_STYLE) + 6;
     return {
       height,

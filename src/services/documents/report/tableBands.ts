@@ -105,5 +105,10 @@ export function layOutTable(
     const cells = boxes.map((box, index) => wrapBodyCell(frame, row[index] ?? '', box));
     return layOutRow(frame, cells, header);
   });
+  // A table neither starts nor ends with a row alone on a page.
+  rowBands.forEach((band, index) => {
+    const remainingCount = rowBands.length - 1 - index;
+    band.keepsWithNext = remainingCount === 1 || (index < 2 && remainingCount > 0);
+  });
   return [header, ...rowBands];
 }

@@ -1,5 +1,5 @@
 import type { TextStyle } from '../pdf/types';
-import { type Band, COLORS, drawLines, type Frame, getLineHeight } from './band';
+import { type Band, COLORS, drawLines, type Frame, getLineHeight, wrapUnsplitText } from './band';
 import type { ReportTitle, ReportTone } from './types';
 
 const TITLE_STYLE: TextStyle = { size: 19, face: 'bold' };
@@ -19,7 +19,7 @@ export function layOutTitle(
     { text: title, style: TITLE_STYLE },
     { text: subtitle, style: SUBTITLE_STYLE },
   ].map(({ text, style }) => {
-    const lines = text ? frame.wrapText(text, style, textWidth) : [];
+    const lines = text ? wrapUnsplitText(frame, text, style, textWidth) : [];
     return { lines, style, height: lines.length * getLineHeight(style) };
   });
   const height = parts.reduce((sum, part) => sum + part.height, 28);
@@ -40,7 +40,7 @@ export function layOutTitle(
 export function layOutHeading(frame: Frame, text: string, level: 1 | 2): Band {
   const style: TextStyle = { size: level === 1 ? 12.5 : 9.5, face: 'bold' };
   const indent = level === 1 ? 11 : 0;
-  const lines = frame.wrapText(text, style, frame.width - indent);
+  const lines = wrapUnsplitText(frame, text, style, frame.width - indent);
   const height = lines.length * getLineHeight(style);
   return {
     height,

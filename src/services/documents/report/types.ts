@@ -27,6 +27,8 @@ export interface ReportFigure {
   value: string;
   suffix?: string;
   label: string;
+  /** Sets a value that is words in smaller type. */
+  isPhrase?: boolean;
 }
 
 export interface ReportTitle {
