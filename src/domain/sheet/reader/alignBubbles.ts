@@ -32,9 +32,9 @@ interface AlignmentInput extends PageGeometry {
   image: GreyImage;
 }
 
-function fitBubble(
-  input: AlignmentInput,
-  bubble: Bubble,
+export function fitBubble(
+  input: Pick<AlignmentInput, 'image' | 'homography'>,
+  bubble: Omit<Bubble, 'value'>,
   offset: Point,
   canRefit: boolean,
 ): AlignedBubble {

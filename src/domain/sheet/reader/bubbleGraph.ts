@@ -6,6 +6,7 @@ const NEIGHBOUR_DISTANCE_RADII = 5;
 export interface BubbleGraph {
   bubbles: Bubble[];
   neighbourIndexes: number[][];
+  indexesByGroup: number[][];
 }
 
 const graphsByGroups = new WeakMap<BubbleGroup[], BubbleGraph>();
@@ -27,7 +28,9 @@ function buildBubbleGraph(groups: BubbleGroup[]): BubbleGraph {
       neighbourIndexes[otherIndex].push(index);
     }
   });
-  return { bubbles, neighbourIndexes };
+  let bubbleCount = 0;
+  const indexesByGroup = groups.map(group => group.bubbles.map(() => bubbleCount++));
+  return { bubbles, neighbourIndexes, indexesByGroup };
 }
 
 /** Cached, since every sheet of a pile has the same `groups`. */

@@ -3,32 +3,25 @@ import type { BubbleGroup } from '../layout';
 import type { GroupDoubt, GroupReading } from '../reading';
 import { computeQuantile } from './quantile';
 import type { BubbleInk } from './subtractPrint';
+import type { InkThresholds } from './thresholds';
 
 // Darkness runs from 0, an empty bubble, to 1, this sheet's typical mark.
 const FILLED_DARKNESS = 0.5;
 const MIN_NEIGHBOUR_CONTRAST = 0.2;
 /** Beside a filled bubble, anything paler is a clean erasure or a stray line. */
 const DOUBTFUL_DARKNESS = 0.32;
-/** Without this floor, the scale of a blank sheet would turn its noise into marks. */
-const MIN_TYPICAL_INK = 0.25;
-/** A mark with less ink could be an erasure, however it compares with the others. */
-const MIN_CERTAIN_INK = 0.15;
 
-export interface BubbleEvidence extends BubbleInk {
-  /** True when neither the printed ring nor a mark is visible. */
+interface GroupEvidence {
+  group: BubbleGroup;
+  bubbles: BubbleInk[];
   isObscured: boolean;
 }
 
-export interface GroupEvidence {
-  group: BubbleGroup;
-  bubbles: BubbleEvidence[];
-}
-
-function estimateTypicalInk(groups: GroupEvidence[]): number {
+function estimateTypicalInk(groups: GroupEvidence[], thresholds: InkThresholds): number {
   const markInks = groups
     .map(({ bubbles }) => Math.max(...bubbles.map(bubble => bubble.ink)))
-    .filter(ink => ink >= MIN_CERTAIN_INK);
-  return Math.max(MIN_TYPICAL_INK, computeQuantile(markInks, 0.5));
+    .filter(ink => ink >= thresholds.minCertainInk);
+  return Math.max(thresholds.minTypicalInk, computeQuantile(markInks, 0.5));
 }
 
 function findMarkedIndexes(darkness: number[]): number[] {
@@ -39,28 +32,37 @@ function findMarkedIndexes(darkness: number[]): number[] {
 }
 
 function findDoubt(
-  bubbles: BubbleEvidence[],
+  { bubbles, isObscured }: GroupEvidence,
   darkness: number[],
   markedIndexes: number[],
+  { minCertainInk }: InkThresholds,
 ): GroupDoubt | null {
   if (markedIndexes.length > 1) return 'double';
-  if (bubbles.some(bubble => bubble.isObscured)) return 'obscured';
+  if (isObscured) return 'obscured';
   if (markedIndexes.length === 0) return bubbles.some(bubble => bubble.hasTrace) ? 'faint' : null;
   const [markedIndex] = markedIndexes;
   const hasSecondMark = darkness.some(
     (value, index) => index !== markedIndex && value >= DOUBTFUL_DARKNESS,
   );
-  return hasSecondMark || bubbles[markedIndex].ink < MIN_CERTAIN_INK ? 'faint' : null;
+  return hasSecondMark || bubbles[markedIndex].ink < minCertainInk ? 'faint' : null;
 }
 
-export function decideGroups(groups: GroupEvidence[]): GroupReading[] {
+export function decideGroups(groups: GroupEvidence[], thresholds: InkThresholds): GroupReading[] {
   // On a named sheet the number and booklet are printed, and much darker than pencil.
-  const answerInk = estimateTypicalInk(groups.filter(({ group }) => group.kind === 'answer'));
-  const identityInk = estimateTypicalInk(groups.filter(({ group }) => group.kind !== 'answer'));
-  return groups.map(({ group, bubbles }) => {
+  const answerInk = estimateTypicalInk(
+    groups.filter(({ group }) => group.kind === 'answer'),
+    thresholds,
+  );
+  const identityInk = estimateTypicalInk(
+    groups.filter(({ group }) => group.kind !== 'answer'),
+    thresholds,
+  );
+  return groups.map(evidence => {
+    const { group, bubbles } = evidence;
     const typicalInk = group.kind === 'answer' ? answerInk : identityInk;
     const darkness = bubbles.map(({ ink }) => Math.max(0, ink / typicalInk));
     const markedIndexes = findMarkedIndexes(darkness);
-    return { group, markedIndexes, doubt: findDoubt(bubbles, darkness, markedIndexes), darkness };
+    const doubt = findDoubt(evidence, darkness, markedIndexes, thresholds);
+    return { group, markedIndexes, doubt, darkness };
   });
 }

@@ -8,7 +8,7 @@ const GRID_LINE_COUNT = 150;
 const MAX_CORE_GRID_STEPS = 10;
 const MIN_CONTRAST = 24;
 const RATIO_TOLERANCE = 0.16;
-const MAX_FORESHORTENING = 2.5;
+const CORE_TO_DEPTH_RATIO = 6;
 
 interface Probe {
   image: GreyImage;
@@ -19,6 +19,7 @@ interface Probe {
 
 /**
  * Counts the steps from (`x`, `y`) to the next edge towards light (`polarity` 1) or dark (-1).
+ * The new level must hold `minDepth` steps later, so that a streak or a pen line is no edge.
  * Returns 0 when there is none within `probe.maxDistance` or the image.
  */
 function measureRun(
@@ -28,6 +29,7 @@ function measureRun(
   stepX: number,
   stepY: number,
   polarity: number,
+  minDepth: number,
 ): number {
   'worklet';
   const { width, height, pixels } = probe.image;
@@ -38,11 +40,16 @@ function measureRun(
   const stride = stepY * width + stepX;
   let offset = y * width + x;
   let extreme = polarity * (pixels[offset] + 1);
-  for (let distance = 1; distance <= limit; distance++) {
+  for (let distance = 1; distance <= limit - minDepth; distance++) {
     offset += stride;
     const level = polarity * (pixels[offset] + 1);
     if (level < extreme) extreme = level;
-    else if (level - extreme > edgeContrast) return distance;
+    else if (
+      level - extreme > edgeContrast &&
+      polarity * (pixels[offset + minDepth * stride] + 1) - extreme > edgeContrast
+    ) {
+      return distance;
+    }
   }
   return 0;
 }
@@ -50,17 +57,24 @@ function measureRun(
 /** Returns the steps to the outer edge, or 0 unless core, gap and ring have a marker's ratios. */
 function measureRay(probe: Probe, x: number, y: number, stepX: number, stepY: number): number {
   'worklet';
-  const core = measureRun(probe, x, y, stepX, stepY, 1);
+  const core = measureRun(probe, x, y, stepX, stepY, 1, 0);
   if (core === 0) return 0;
-  const gap = core + measureRun(probe, x + core * stepX, y + core * stepY, stepX, stepY, -1);
+  const depth = (core / CORE_TO_DEPTH_RATIO) | 0;
+  const gap = core + measureRun(probe, x + core * stepX, y + core * stepY, stepX, stepY, -1, depth);
   if (gap === core) return 0;
-  const ring = gap + measureRun(probe, x + gap * stepX, y + gap * stepY, stepX, stepY, 1);
+  const ring = gap + measureRun(probe, x + gap * stepX, y + gap * stepY, stepX, stepY, 1, 0);
   const tolerance = RATIO_TOLERANCE * ring + 0.5;
   const hasMarkerRatios =
     ring > gap &&
     Math.abs(core - MARKER_CORE_RATIO * ring) <= tolerance &&
     Math.abs(gap - MARKER_GAP_RATIO * ring) <= tolerance;
-  return hasMarkerRatios ? ring : 0;
+  if (!hasMarkerRatios) return 0;
+
+  // A filled bubble among the thin rings of its neighbours has the ratios too, but a paler ring.
+  const { width, pixels } = probe.image;
+  const start = y * width + x;
+  const ringLevel = pixels[start + ((gap + ring) >> 1) * (stepY * width + stepX)];
+  return ringLevel - pixels[start] < 2 * probe.edgeContrast ? ring : 0;
 }
 
 /** Checks four diameters through (`x`, `y`), and refines the centre from their midpoints. */
@@ -85,17 +99,20 @@ function measureMarker(probe: Probe, x: number, y: number): Marker | null {
 /** Moves to the middle of the dark patch around (`x`, `y`), and measures a marker there. */
 function probeDarkPatch(probe: Probe, x: number, y: number, minCoreSize: number): Marker | null {
   'worklet';
-  const right = measureRun(probe, x, y, 1, 0, 1);
-  const left = right && measureRun(probe, x, y, -1, 0, 1);
+  const right = measureRun(probe, x, y, 1, 0, 1, 0);
+  const left = right && measureRun(probe, x, y, -1, 0, 1, 0);
   if (left === 0 || left + right < minCoreSize) return null;
-  const centerX = x + ((right - left) >> 1);
-  const down = measureRun(probe, centerX, y, 0, 1, 1);
-  const up = down && measureRun(probe, centerX, y, 0, -1, 1);
-  if (up === 0 || (up + down) * MAX_FORESHORTENING < left + right) return null;
+  // Probes of one marker keep to different columns, since a feeder streak may run down any one.
+  const columnShift = ((left - right) / 12) | 0;
+  const centerX = x + ((right - left) >> 1) + columnShift;
+  const down = measureRun(probe, centerX, y, 0, 1, 1, 0);
+  const up = down && measureRun(probe, centerX, y, 0, -1, 1, 0);
+  if (up === 0 || up + down < minCoreSize) return null;
   const centerY = y + ((down - up) >> 1);
   const shiftX =
-    measureRun(probe, centerX, centerY, 1, 0, 1) - measureRun(probe, centerX, centerY, -1, 0, 1);
-  return measureMarker(probe, centerX + (shiftX >> 1), centerY);
+    measureRun(probe, centerX, centerY, 1, 0, 1, 0) -
+    measureRun(probe, centerX, centerY, -1, 0, 1, 0);
+  return measureMarker(probe, centerX + (shiftX >> 1) + columnShift, centerY);
 }
 
 function isInsideAnyMarker(markers: Marker[], x: number, y: number): boolean {

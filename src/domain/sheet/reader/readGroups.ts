@@ -2,58 +2,23 @@ import type { GreyImage } from '../../image/greyImage';
 import { computeHomography } from '../geometry';
 import type { BubbleGroup, Point } from '../layout';
 import type { GroupReading, PageGeometry } from '../reading';
-import { alignBubbles, type AlignedBubble } from './alignBubbles';
+import { alignBubbles } from './alignBubbles';
 import { getBubbleGraph } from './bubbleGraph';
-import { decideGroups, type GroupEvidence } from './decideGroups';
+import { decideGroups } from './decideGroups';
+import { isBlackAndWhite } from './isBlackAndWhite';
 import { measureBubble } from './measureBubble';
-import { computeQuantile } from './quantile';
 import { createBubbleFrame } from './sampling';
-import { type BubbleInk, subtractPrint } from './subtractPrint';
+import { subtractPrint } from './subtractPrint';
+import { BLACK_AND_WHITE_THRESHOLDS, GREY_THRESHOLDS } from './thresholds';
+import { verifyAlignment } from './verifyAlignment';
 
-/** A mark with this much ink may cover its ring. */
-const RING_COVERING_INK = 0.12;
-const MIN_FOUND_RING_SHARE = 0.8;
-/** Of the contrast of the page's typical ring. */
-const MIN_VISIBLE_RING_RATIO = 0.25;
-const MAX_OBSCURED_GROUP_COUNT = 2;
 /** Paper bends smoothly, so one ring in this many describes its shape. */
 const ANCHOR_INTERVAL = 7;
 
-export interface PageReading {
+interface PageReading {
   groups: GroupReading[];
   geometry: PageGeometry;
-  /** False when the printed rings do not confirm that every group was read in the right position. */
   isAlignmentConfirmed: boolean;
-}
-
-function collectEvidence(
-  groups: BubbleGroup[],
-  alignedBubbles: AlignedBubble[],
-  inks: BubbleInk[],
-  minRingContrast: number,
-): GroupEvidence[] {
-  let bubbleIndex = 0;
-  return groups.map(group => ({
-    group,
-    bubbles: group.bubbles.map(() => {
-      const { ink, hasTrace } = inks[bubbleIndex];
-      const { ringContrast } = alignedBubbles[bubbleIndex++];
-      return {
-        ink,
-        hasTrace,
-        isObscured: ink < RING_COVERING_INK && ringContrast < minRingContrast,
-      };
-    }),
-  }));
-}
-
-/** A grid that is aligned one row or column off leaves a whole line of bubbles on bare paper. */
-function isLineMissing(evidence: GroupEvidence[]): boolean {
-  const affected = evidence.filter(({ bubbles }) => bubbles.some(bubble => bubble.isObscured));
-  return (
-    affected.length > MAX_OBSCURED_GROUP_COUNT ||
-    affected.some(({ bubbles }) => bubbles.every(bubble => bubble.isObscured))
-  );
 }
 
 /** Reads `groups`, given the page's `markers` and their centres in the image, `corners`. */
@@ -65,25 +30,27 @@ export function readGroups(
   const homography = computeHomography(markers, corners);
   const displacements = markers.map(({ x, y }) => ({ x, y, offsetX: 0, offsetY: 0 }));
   const graph = getBubbleGraph(groups);
-  const alignedBubbles = alignBubbles({ image, homography, displacements }, graph);
-  const measurements = alignedBubbles.map(({ x, y, offsetX, offsetY, radius }) =>
+  const { indexesByGroup } = graph;
+  const bubbles = alignBubbles({ image, homography, displacements }, graph);
+  const measurements = bubbles.map(({ x, y, offsetX, offsetY, radius }) =>
     measureBubble(image, createBubbleFrame(homography, x + offsetX, y + offsetY, radius)),
   );
-  const inks = subtractPrint(graph, measurements);
 
-  const unmarked = alignedBubbles.filter((_, index) => inks[index].ink < RING_COVERING_INK);
-  const found = unmarked.filter(bubble => bubble.isRingFound);
-  const areRingsLegible = found.length >= MIN_FOUND_RING_SHARE * unmarked.length;
-  const typicalContrast = computeQuantile(
-    found.map(bubble => bubble.ringContrast),
-    0.5,
-  );
-  const minRingContrast = areRingsLegible ? MIN_VISIBLE_RING_RATIO * typicalContrast : 0;
-  const evidence = collectEvidence(groups, alignedBubbles, inks, minRingContrast);
-  const anchors = found.filter((_, index) => index % ANCHOR_INTERVAL === 0);
+  const thresholds = isBlackAndWhite(image, homography, graph.bubbles)
+    ? BLACK_AND_WHITE_THRESHOLDS
+    : GREY_THRESHOLDS;
+  const inks = subtractPrint(graph, measurements, thresholds);
+  const page = { image, homography, bubbles, inks, indexesByGroup };
+  const { isAlignmentConfirmed, obscuredFlags } = verifyAlignment(page);
+  const evidence = indexesByGroup.map((indexes, groupIndex) => ({
+    group: groups[groupIndex],
+    bubbles: indexes.map(index => inks[index]),
+    isObscured: indexes.some(index => obscuredFlags[index]),
+  }));
+  const anchors = bubbles.filter((_, index) => index % ANCHOR_INTERVAL === 0);
   return {
-    groups: decideGroups(evidence),
+    groups: decideGroups(evidence, thresholds),
     geometry: { homography, displacements: [...displacements, ...anchors] },
-    isAlignmentConfirmed: areRingsLegible && !isLineMissing(evidence),
+    isAlignmentConfirmed,
   };
 }

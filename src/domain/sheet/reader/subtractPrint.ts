@@ -2,6 +2,7 @@ import { groupBy } from '../../common/collections';
 import type { BubbleGraph } from './bubbleGraph';
 import type { BubbleMeasurement } from './measureBubble';
 import { computeQuantile } from './quantile';
+import type { InkThresholds } from './thresholds';
 
 /** Even with two options, more than this share of a page's bubbles is empty. */
 const EMPTY_QUANTILE = 0.25;
@@ -9,27 +10,31 @@ const MAX_EMPTY_EXCESS = 0.12;
 /** Caps a letter's level, so that light marks on every A are not taken for the printed A. */
 const MAX_LETTER_RATIO = 1.3;
 const TRACE_DEVIATIONS = 3.5;
-const MIN_TRACE_INK = 0.022;
-const MAX_TRACE_INK = 0.06;
-/** The error of the light estimate at a shadow's edge, for each unit of the shadow's depth. */
-const SHADOW_ERROR = 0.08;
+/** The rim has fewer samples than the whole bubble, and lies next to the ring. */
+const RIM_NOISE_RATIO = 1.5;
 
 export interface BubbleInk {
   /** The fraction of an empty bubble's light that the student's mark takes away. */
   ink: number;
   /** True when the bubble differs from an empty one by more than this image's noise. */
   hasTrace: boolean;
+  /** True when the bubble is much paler than its tint and letter should make it. */
+  isPrintMissing: boolean;
 }
 
-function computeTraceThreshold(emptyValues: number[]): number {
+function computeTraceThreshold(
+  emptyValues: number[],
+  { minTraceInk, maxTraceInk }: InkThresholds,
+): number {
   const deviation = computeQuantile(emptyValues, 0.5) - computeQuantile(emptyValues, 0.16);
-  return Math.min(MAX_TRACE_INK, Math.max(MIN_TRACE_INK, TRACE_DEVIATIONS * deviation));
+  return Math.min(maxTraceInk, Math.max(minTraceInk, TRACE_DEVIATIONS * deviation));
 }
 
 /** Separates the student's ink from the tint and the letter, using the page's own empty bubbles. */
 export function subtractPrint(
   { bubbles }: BubbleGraph,
   measurements: BubbleMeasurement[],
+  thresholds: InkThresholds,
 ): BubbleInk[] {
   const absorptions = measurements.map(measurement => measurement.absorption);
   const maxEmptyAbsorption = computeQuantile(absorptions, EMPTY_QUANTILE) + MAX_EMPTY_EXCESS;
@@ -48,14 +53,13 @@ export function subtractPrint(
   });
 
   const emptyRims = selectEmpty(measurements.map(measurement => measurement.rimAbsorption));
-  const rimThreshold = computeQuantile(emptyRims, 0.5) + 1.3 * computeTraceThreshold(emptyRims);
-  const inkThreshold = computeTraceThreshold(selectEmpty(inks));
-  return measurements.map(({ rimAbsorption, lightVariation }, index) => {
-    const lightError = SHADOW_ERROR * lightVariation;
-    const ink = inks[index];
-    return {
-      ink,
-      hasTrace: ink - lightError > inkThreshold || rimAbsorption - lightError > rimThreshold,
-    };
-  });
+  const rimThreshold =
+    computeQuantile(emptyRims, 0.5) +
+    RIM_NOISE_RATIO * computeTraceThreshold(emptyRims, thresholds);
+  const inkThreshold = computeTraceThreshold(selectEmpty(inks), thresholds);
+  return measurements.map(({ absorption, rimAbsorption }, index) => ({
+    ink: inks[index],
+    hasTrace: inks[index] > inkThreshold || rimAbsorption > rimThreshold,
+    isPrintMissing: absorption < emptyLevel / 2,
+  }));
 }

@@ -1,0 +1,21 @@
+import type { GreyImage } from '../../image/greyImage';
+import { projectPoint } from '../geometry';
+import type { Bubble } from '../layout';
+import type { Homography } from '../reading';
+import { samplePoint } from './sampling';
+
+const MIN_MIDTONE_LEVEL = 64;
+const MAX_MIDTONE_LEVEL = 192;
+const MAX_MIDTONE_SHARE = 0.02;
+const SAMPLES_PER_RADIUS = 7;
+
+/** Detects a copier's 1-bit scan. Any other image has midtones at the rings and the letters. */
+export function isBlackAndWhite(image: GreyImage, matrix: Homography, bubbles: Bubble[]): boolean {
+  const levels = bubbles.map(({ x, y, radius }, index) => {
+    const distance = (radius * (index % (SAMPLES_PER_RADIUS + 1))) / SAMPLES_PER_RADIUS;
+    return samplePoint(image, projectPoint(matrix, x + distance, y));
+  });
+  const whiteCount = levels.filter(level => level > MAX_MIDTONE_LEVEL).length;
+  const midtoneCount = levels.filter(level => level >= MIN_MIDTONE_LEVEL).length - whiteCount;
+  return midtoneCount < MAX_MIDTONE_SHARE * whiteCount;
+}

@@ -1,0 +1,72 @@
+import type { GreyImage } from '../../image/greyImage';
+import type { Homography } from '../reading';
+import { type AlignedBubble, fitBubble } from './alignBubbles';
+import { computeQuantile } from './quantile';
+import type { BubbleInk } from './subtractPrint';
+
+/** A mark with this much ink may cover its ring. */
+const RING_COVERING_INK = 0.12;
+const MIN_FOUND_RING_SHARE = 0.7;
+// Of the contrast of the page's typical ring.
+const MIN_VISIBLE_RING_RATIO = 0.3;
+const MIN_SURPLUS_RING_RATIO = 0.6;
+const MAX_OBSCURED_GROUP_COUNT = 4;
+const MAX_SHIFTED_GROUP_COUNT = 1;
+
+interface Verification {
+  /** False when the printed rings do not confirm that every group was read in the right position. */
+  isAlignmentConfirmed: boolean;
+  /** For each bubble, true when neither its print nor a mark is visible. */
+  obscuredFlags: boolean[];
+}
+
+interface AlignedPage {
+  image: GreyImage;
+  homography: Homography;
+  bubbles: AlignedBubble[];
+  inks: BubbleInk[];
+  indexesByGroup: number[][];
+}
+
+/** Looks for a ring one step past the last of `indexes`, where the layout has none. */
+function hasSurplusRing(page: AlignedPage, indexes: number[], minContrast: number): boolean {
+  if (page.bubbles[indexes[0]].isRingFound) return false;
+  const [previous, last] = indexes.slice(-2).map(index => page.bubbles[index]);
+  const next = { x: 2 * last.x - previous.x, y: 2 * last.y - previous.y, radius: last.radius };
+  const fit = fitBubble(page, next, { x: last.offsetX, y: last.offsetY }, false);
+  return fit.isRingFound && fit.ringContrast >= minContrast;
+}
+
+/**
+ * A grid of bubbles also matches itself one row or column off. That leaves bubbles on bare paper
+ * along one side, and surplus rings along the other.
+ */
+export function verifyAlignment(page: AlignedPage): Verification {
+  const { bubbles, inks, indexesByGroup } = page;
+  const unmarked = bubbles.filter((_, index) => inks[index].ink < RING_COVERING_INK);
+  const contrasts = unmarked
+    .filter(bubble => bubble.isRingFound)
+    .map(bubble => bubble.ringContrast);
+  if (contrasts.length <= MIN_FOUND_RING_SHARE * unmarked.length) {
+    return { isAlignmentConfirmed: false, obscuredFlags: bubbles.map(() => false) };
+  }
+
+  const typicalContrast = computeQuantile(contrasts, 0.5);
+  const obscuredFlags = bubbles.map(
+    ({ ringContrast }, index) =>
+      ringContrast < MIN_VISIBLE_RING_RATIO * typicalContrast && inks[index].isPrintMissing,
+  );
+  const isObscured = (index: number) => obscuredFlags[index];
+  const obscuredGroups = indexesByGroup.filter(indexes => indexes.some(isObscured));
+  const minContrast = MIN_SURPLUS_RING_RATIO * typicalContrast;
+  const shiftedGroups = indexesByGroup.filter(
+    indexes =>
+      hasSurplusRing(page, indexes, minContrast) ||
+      hasSurplusRing(page, [...indexes].reverse(), minContrast),
+  );
+  const isAlignmentConfirmed =
+    shiftedGroups.length <= MAX_SHIFTED_GROUP_COUNT &&
+    obscuredGroups.length <= MAX_OBSCURED_GROUP_COUNT &&
+    !obscuredGroups.some(indexes => indexes.every(isObscured));
+  return { isAlignmentConfirmed, obscuredFlags };
+}
