@@ -2,8 +2,8 @@ import { createRange } from '../../src/domain/common/collections';
 import type { RandomSource } from '../../src/domain/common/random';
 import type { AnswerKeyEntry } from '../../src/domain/grading/answerKey';
 
-/** The ability at which half of the students know the answer. */
-const ABILITY_THRESHOLDS = { easy: 0.22, medium: 0.45, hard: 0.68 };
+/** The ability at which half of the students know an easy, a medium and a hard answer. */
+const ABILITY_THRESHOLDS = [0.2, 0.36, 0.55];
 const DISCRIMINATION = 7;
 const WRONG_WRITTEN_ANSWERS = ['0', '1/2', '-1', '12', 'does not exist'];
 
@@ -20,7 +20,7 @@ export function simulateResponse(
   ability: number,
   random: RandomSource,
 ): SimulatedResponse {
-  const threshold = ABILITY_THRESHOLDS[(['easy', 'medium', 'hard'] as const)[item.stem.length % 3]];
+  const threshold = ABILITY_THRESHOLDS[item.stem.length % ABILITY_THRESHOLDS.length];
   const knowsAnswer = random() < 1 / (1 + Math.exp(DISCRIMINATION * (threshold - ability)));
   if (item.type === 'short') {
     const wrongAnswers = WRONG_WRITTEN_ANSWERS.filter(text => !item.acceptedAnswers.includes(text));

@@ -2,25 +2,38 @@ import { getCurrentGeneration } from '../../src/domain/exam/examState';
 import type { AnswerKeyEntry } from '../../src/domain/grading/answerKey';
 import { createBlankResult } from '../../src/domain/grading/createBlankResult';
 import type { GradedExam } from '../../src/domain/grading/gradeExam';
-import type { SheetAnswer, SheetResult } from '../../src/domain/grading/records';
+import type { SheetAnswer } from '../../src/domain/grading/records';
 import { markGenerationExported } from '../../src/services/exams/generations';
 import { loadGradedExams } from '../../src/services/grading/loadGradedExam';
 import { setAbsences } from '../../src/services/grading/results';
 import { writeResults } from '../../src/services/grading/writeResults';
 import { type SimulatedResponse, simulateResponse } from '../camera/simulateResponses';
+import type { SheetMarks } from '../sheets/renderFilledSheet';
 import type { DemoContext, DemoStep, DemoStudent } from './demoContext';
+import { type DemoSheet, scanDemoSheets } from './scanDemoSheets';
 
 const FULL_SCORER_COUNT = 2;
-const MISSING_STUDENT_INDEXES = [17, 43];
+const MIDTERM_ABSENTEE_INDEX = 17;
 const QUIZ_ABSENTEE_INDEXES = [17, 31];
 
-export interface DemoSheet {
-  student: DemoStudent;
-  responses: SimulatedResponse[];
-  result: SheetResult;
-}
+/** By index among those who sat the midterm. A slip in the number makes a second student missing. */
+const SHEET_FAULTS = new Map<number, (marks: SheetMarks) => Partial<SheetMarks>>([
+  [4, ({ answers }) => ({ answers: addDoubtfulMarks(answers) })],
+  [23, () => ({ booklet: null })],
+  [42, ({ studentNumber }) => ({ studentNumber: studentNumber.replace(/\d(\d)$/, '9$1') })],
+]);
+const UNMARKED_SHEET_INDEXES = [4, 8, 12, 27];
+const OTHER_SCANNED_INDEXES = [0, 1, 16];
 
 type Responder = (entry: AnswerKeyEntry, student: DemoStudent) => SimulatedResponse;
+
+/** Adds a double mark and a tick. */
+function addDoubtfulMarks(answers: SheetMarks['answers']): SheetMarks['answers'] {
+  return answers.map((answer, index) => {
+    if (index === 3) return [1, 3];
+    return index === 10 ? [{ index: 2, style: 'tick' }] : answer;
+  });
+}
 
 function toAnswer({ item }: AnswerKeyEntry, response: SimulatedResponse): SheetAnswer {
   if (typeof response !== 'string')
@@ -49,7 +62,10 @@ function simulateSheets(
       booklet,
       answers: entries.map((entry, answerIndex) => toAnswer(entry, responses[answerIndex])),
     };
-    return { student, responses, result };
+    return {
+      marks: { name: student.name, studentNumber: student.number, booklet, answers: responses },
+      result,
+    };
   });
 }
 
@@ -79,32 +95,57 @@ async function seedQuiz(context: DemoContext, quiz: GradedExam): Promise<void> {
 function createMidtermResponder(
   { random }: DemoContext,
   midterm: GradedExam,
-  attendees: DemoStudent[],
+  fullScorers: DemoStudent[],
 ): Responder {
-  const fullScorers = [...attendees]
-    .sort((first, second) => second.ability - first.ability)
-    .slice(0, FULL_SCORER_COUNT);
   const choiceItems = getCurrentGeneration(midterm)!.items.filter(item => item.type === 'mc');
   const [miskeyedItem, weakItem] = [choiceItems[6], choiceItems[11]];
   return (entry, student) => {
     const { item, acceptedOptionIndexes } = entry;
+    const ability = Math.min(student.ability, 0.85);
     if (fullScorers.includes(student)) return simulateResponse(entry, Infinity, random);
-    if (item === weakItem) return simulateResponse(entry, 0.6 - student.ability / 4, random);
-    if (item !== miskeyedItem)
-      return simulateResponse(entry, Math.min(student.ability, 0.9), random);
+    if (item === weakItem)
+      return simulateResponse(entry, random() < 0.35 ? Infinity : -Infinity, random);
+    if (item !== miskeyedItem) return simulateResponse(entry, ability, random);
     const distractorIndex = (acceptedOptionIndexes[0] + 1) % item.optionCount;
-    return simulateResponse(
-      { ...entry, acceptedOptionIndexes: [distractorIndex] },
-      student.ability + 0.2,
-      random,
-    );
+    if (ability > 0.55) return [entry.optionOrder.indexOf(distractorIndex)];
+    return simulateResponse(entry, -Infinity, random);
   };
 }
 
 async function seedMidterm(context: DemoContext, midterm: GradedExam): Promise<void> {
-  const attendees = context.students.filter((_, index) => !MISSING_STUDENT_INDEXES.includes(index));
-  const respond = createMidtermResponder(context, midterm, attendees);
-  await saveResults(context, simulateSheets(context, midterm, attendees, respond));
+  const attendees = context.students.filter((_, index) => index !== MIDTERM_ABSENTEE_INDEX);
+  const provisionalIndexes = [...SHEET_FAULTS.keys(), ...UNMARKED_SHEET_INDEXES];
+  const byAbility = attendees
+    .filter((_, index) => !provisionalIndexes.includes(index))
+    .sort((first, second) => second.ability - first.ability);
+  const respond = createMidtermResponder(context, midterm, byAbility.slice(0, FULL_SCORER_COUNT));
+  const sheets = simulateSheets(context, midterm, attendees, respond).map(
+    ({ marks, result }, index) => ({
+      result,
+      marks: { ...marks, ...SHEET_FAULTS.get(index)?.(marks) },
+      hasUnmarkedAnswers: UNMARKED_SHEET_INDEXES.includes(index),
+    }),
+  );
+
+  // Pictures take time, so only a few sheets have one. A strong, a middling and a weak one are among them.
+  const sampleStudents = [
+    byAbility[0],
+    byAbility[byAbility.length >> 1],
+    byAbility[byAbility.length - 1],
+  ];
+  const scannedIndexes = [
+    ...provisionalIndexes,
+    ...OTHER_SCANNED_INDEXES,
+    ...sampleStudents.map(student => attendees.indexOf(student)),
+  ];
+  await saveResults(
+    context,
+    sheets.filter((_, index) => !scannedIndexes.includes(index)),
+  );
+  await scanDemoSheets(
+    context,
+    sheets.filter((_, index) => scannedIndexes.includes(index)),
+  );
 }
 
 export const seedResults: DemoStep = async context => {

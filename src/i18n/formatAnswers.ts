@@ -14,7 +14,7 @@ interface Locale {
 
 /** Returns the labels of an item's bubbles, as the answer sheet prints them. */
 export function getBubbleLabels(item: ExamItem, t: TFunction): string[] {
-  if (item.type === 'tf') return [t('grading.trueLetter'), t('grading.falseLetter')];
+  if (item.type === 'tf') return [t('sheet.print.trueLetter'), t('sheet.print.falseLetter')];
   return OPTION_LETTERS.slice(0, item.optionCount);
 }
 

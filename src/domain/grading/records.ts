@@ -27,7 +27,7 @@ export interface ScannedPage {
   answerIndexes: number[];
   /** An upright JPEG that covers exactly the layout's page. */
   fileId: string;
-  /** A hash of the picture, by which a file that is imported twice is recognized. */
+  /** A hash of the reading, by which a file that is imported twice is recognized. */
   checksum: string;
   /** False for a named sheet, whose number was printed. */
   isHandFilled: boolean;

@@ -1,5 +1,8 @@
+import type { ComponentType, Ref } from 'react';
 import type { GreyImage } from '../../domain/image/greyImage';
 import type { Picture } from '../../domain/image/picture';
+import type { Point } from '../../domain/sheet/layout';
+import type { CameraFailure } from './base';
 import type { PickedFile } from './files';
 
 export interface PdfPages {
@@ -23,7 +26,25 @@ export interface ImageCodec {
   openPdfPages(file: PickedFile): Promise<PdfPages>;
 }
 
+export interface SheetCameraHandle {
+  /** The result may be rotated by a multiple of 90 degrees. */
+  captureStill(maxDimension: number): Promise<GreyImage>;
+}
+
+export interface SheetCameraProps {
+  ref: Ref<SheetCameraHandle>;
+  /** Stops the marker search. The camera stays open, so that it resumes at once. */
+  isPaused: boolean;
+  isTorchOn: boolean;
+  /** Called several times a second with the four markers of a preview frame, or null. */
+  onMarkers(markers: Point[] | null): void;
+  onReady(capabilities: { hasTorch: boolean }): void;
+  onFailure(failure: CameraFailure): void;
+}
+
 export interface ScanningPlatform {
+  /** Fills its parent with the rear camera's picture. Asks for permission when it mounts. */
+  SheetCamera: ComponentType<SheetCameraProps>;
   images: ImageCodec;
   /** Tells the user that a sheet was captured, without their looking at the screen. */
   signalCapture(): void;

@@ -1,0 +1,152 @@
+import { MAX_BATCH_PAGE_COUNT, STILL_DIMENSION } from '../../domain/grading/scanLimits';
+import { isBlankPage } from '../../domain/image/isBlankPage';
+import type { PickedFile } from '../../platform/types/files';
+import type { ImageCodec, PdfPages } from '../../platform/types/scanning';
+import { saveDraft } from '../grading/results';
+import { UserFacingError } from '../userFacingError';
+import type { Workspace } from '../workspace/createWorkspace';
+import { createPageReader, type ScanRefusal } from './createPageReader';
+import { type FileRefusal, isPdfFile, openScanFile } from './openScanFile';
+
+export type ImportRefusal = ScanRefusal | FileRefusal;
+
+export interface RejectedPage {
+  fileName: string;
+  /** Counted from 1. Null for a picture, and for a PDF that could not be opened. */
+  pageNumber: number | null;
+  refusal: ImportRefusal;
+}
+
+/** `duplicate` is a page of a file that was imported before. */
+type PageOutcome = 'saved' | 'duplicate' | 'blank';
+
+export interface ImportProgress {
+  totalPageCount: number;
+  completedPageCount: number;
+  pageCounts: Record<PageOutcome, number>;
+  rejects: RejectedPage[];
+}
+
+interface ImportInput {
+  images: ImageCodec;
+  examId: string;
+  files: readonly PickedFile[];
+  signal: AbortSignal;
+  onProgress(progress: ImportProgress): void;
+}
+
+/** A file that cannot be opened counts as one page. */
+async function countPages({ images, files, signal }: ImportInput): Promise<number> {
+  let pageCount = 0;
+  for (const file of files) {
+    if (signal.aborted) break;
+    const opened = await openScanFile(images, file);
+    pageCount += opened.ok ? opened.value.pageCount : 1;
+    if (opened.ok) await opened.value.close();
+    if (pageCount > MAX_BATCH_PAGE_COUNT) {
+      throw new UserFacingError('scanning.import.tooManyPages', { limit: MAX_BATCH_PAGE_COUNT });
+    }
+  }
+  return pageCount;
+}
+
+/** Assumes that as many pages as possible are rescans, which do not count against the plan. */
+async function assertBatchCapacity(
+  workspace: Workspace,
+  examId: string,
+  pageCount: number,
+  scannedCount: number,
+) {
+  const layouts = await workspace.listRecords('sheetLayout', { examId });
+  const pagesPerSheet = Math.max(1, ...layouts.map(layout => layout.pages.length));
+  await workspace.assertCapacity(
+    'monthlySheets',
+    Math.max(0, Math.ceil(pageCount / pagesPerSheet) - scannedCount),
+  );
+}
+
+async function importFiles(workspace: Workspace, input: ImportInput): Promise<ImportProgress> {
+  const { images, examId, files, signal, onProgress } = input;
+  const results = await workspace.listRecords('sheetResult', { examId });
+  const scannedResults = results.filter(result => result.pages.length > 0);
+  const checksums = new Set(
+    scannedResults.flatMap(result => result.pages.map(page => page.checksum)),
+  );
+  const totalPageCount = await countPages(input);
+  await assertBatchCapacity(workspace, examId, totalPageCount, scannedResults.length);
+  const readPage = await createPageReader(workspace, images, examId);
+
+  let progress: ImportProgress = {
+    totalPageCount,
+    completedPageCount: 0,
+    pageCounts: { saved: 0, duplicate: 0, blank: 0 },
+    rejects: [],
+  };
+  function recordOutcome(
+    fileName: string,
+    pageNumber: number | null,
+    outcome: PageOutcome | ImportRefusal,
+  ) {
+    const { completedPageCount, pageCounts, rejects } = progress;
+    const change =
+      typeof outcome === 'string'
+        ? { pageCounts: { ...pageCounts, [outcome]: pageCounts[outcome] + 1 } }
+        : { rejects: [...rejects, { fileName, pageNumber, refusal: outcome }] };
+    progress = { ...progress, ...change, completedPageCount: completedPageCount + 1 };
+    onProgress(progress);
+  }
+
+  async function importPage(
+    pages: PdfPages,
+    pageIndex: number,
+  ): Promise<PageOutcome | ImportRefusal> {
+    const image = await pages.renderPage(pageIndex, STILL_DIMENSION).catch(() => null);
+    if (!image) return { cause: 'unreadable-file' };
+    // Only an even page can be the back of a sheet in a double-sided scan.
+    if (pageIndex % 2 === 1 && isBlankPage(image)) return 'blank';
+    const scan = await readPage(image);
+    if (!scan.ok) return scan;
+    const [{ checksum }] = scan.value.result.pages;
+    if (checksums.has(checksum)) return 'duplicate';
+    await saveDraft(workspace, scan.value);
+    checksums.add(checksum);
+    return 'saved';
+  }
+
+  onProgress(progress);
+  for (const file of files) {
+    if (signal.aborted) break;
+    const opened = await openScanFile(images, file);
+    if (!opened.ok) {
+      recordOutcome(file.name, null, opened);
+      continue;
+    }
+    try {
+      for (let index = 0; index < opened.value.pageCount && !signal.aborted; index++) {
+        recordOutcome(
+          file.name,
+          isPdfFile(file) ? index + 1 : null,
+          await importPage(opened.value, index),
+        );
+      }
+    } finally {
+      await opened.value.close();
+    }
+  }
+  return progress;
+}
+
+/**
+ * Reads and saves photos and PDF pages one at a time, each in its own transaction, so that memory
+ * does not grow and an interruption loses no saved sheet. Aborting resolves with what was done.
+ */
+export async function importScans(
+  workspace: Workspace,
+  input: ImportInput,
+): Promise<ImportProgress> {
+  try {
+    return await importFiles(workspace, input);
+  } finally {
+    await Promise.all(input.files.map(file => file.release()));
+  }
+}

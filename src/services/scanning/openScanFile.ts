@@ -1,0 +1,34 @@
+import { MEGABYTE } from '../../domain/common/fileLimits';
+import type { Result } from '../../domain/common/result';
+import { MAX_SCAN_FILE_MEGABYTES } from '../../domain/grading/scanLimits';
+import type { PickedFile } from '../../platform/types/files';
+import type { ImageCodec, PdfPages } from '../../platform/types/scanning';
+
+export interface FileRefusal {
+  cause: 'file-too-large' | 'unreadable-file';
+}
+
+export function isPdfFile({ name, mimeType }: PickedFile): boolean {
+  return mimeType === 'application/pdf' || /\.pdf$/i.test(name);
+}
+
+/** Opens a PDF, or a picture as a document of one page. */
+export async function openScanFile(
+  images: ImageCodec,
+  file: PickedFile,
+): Promise<Result<PdfPages, FileRefusal>> {
+  if (file.byteLength > MAX_SCAN_FILE_MEGABYTES * MEGABYTE)
+    return { ok: false, cause: 'file-too-large' };
+  // Apple's decoders would return the first page of a TIFF and silently drop the others.
+  if (/\.tiff?$/i.test(file.name)) return { ok: false, cause: 'unreadable-file' };
+  if (isPdfFile(file)) {
+    const pages = await images.openPdfPages(file).catch(() => null);
+    return pages ? { ok: true, value: pages } : { ok: false, cause: 'unreadable-file' };
+  }
+  const picture: PdfPages = {
+    pageCount: 1,
+    renderPage: (_, dimension) => images.decodeGreyImage(file, dimension),
+    close: async () => undefined,
+  };
+  return { ok: true, value: picture };
+}
