@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { parsePoints, toDecimal } from '../common/points';
 import { createTextSchema } from '../common/validation';
+import type { Picture } from '../richText/richText';
+import { expandPictureAliases, extractPictures } from './pictureAliases';
 import {
   areValidPoints,
   collapseWhitespace,
@@ -23,15 +25,18 @@ const contentFieldsSchema = z.object({
   /** One answer on each line. */
   acceptedAnswers: z.string(),
   keepOptionOrder: z.boolean(),
+  /** What the picture aliases in `stem` and `options` stand for. */
+  pictures: z.array(z.custom<Picture>()),
 });
 
 export function toQuestionContent(values: z.infer<typeof contentFieldsSchema>) {
-  const { type } = values;
+  const { type, pictures } = values;
+  const toMarkup = (text: string) => expandPictureAliases(text.trim(), pictures);
   const answers = values.acceptedAnswers.split('\n').map(collapseWhitespace).filter(Boolean);
   return {
     type,
-    stem: values.stem.trim(),
-    options: type === 'mc' ? values.options.map(option => option.text.trim()) : [],
+    stem: toMarkup(values.stem),
+    options: type === 'mc' ? values.options.map(option => toMarkup(option.text)) : [],
     correctOptionIndex: { mc: values.optionKey, tf: values.trueFalseKey, short: null }[type],
     acceptedAnswers: type === 'short' ? [...new Set(answers)] : [],
     keepOptionOrder: type === 'mc' && values.keepOptionOrder,
@@ -75,10 +80,12 @@ export type QuestionFormValues = z.input<ReturnType<typeof createQuestionFormSch
 export function toQuestionFormValues(question: Partial<QuestionDraft>): QuestionFormValues {
   const { type = 'mc', options = [], correctOptionIndex = null } = question;
   const optionTexts = options.length > 0 ? options : Array<string>(DEFAULT_OPTION_COUNT).fill('');
+  const { texts, pictures } = extractPictures([question.stem ?? '', ...optionTexts]);
   return {
     type,
-    stem: question.stem ?? '',
-    options: optionTexts.map(text => ({ text })),
+    pictures,
+    stem: texts[0],
+    options: texts.slice(1).map(text => ({ text })),
     optionKey: type === 'mc' ? correctOptionIndex : null,
     trueFalseKey: type === 'tf' ? correctOptionIndex : null,
     acceptedAnswers: question.acceptedAnswers?.join('\n') ?? '',

@@ -41,15 +41,20 @@ export function areValidPoints(points: Points): boolean {
   return points > 0 && points <= MAX_QUESTION_POINTS;
 }
 
-function findOptionIssues(options: readonly string[]): ContentIssue[] {
+export function findOptionTextIssues(options: readonly string[]): ContentIssue[] {
   const field = 'options';
-  if (options.length < MIN_OPTION_COUNT) return [{ cause: 'tooFewOptions', field }];
-  if (options.length > MAX_OPTION_COUNT) return [{ cause: 'tooManyOptions', field }];
   return options.map(collapseWhitespace).flatMap((text, index, texts): ContentIssue[] => {
     if (text === '') return [{ cause: 'emptyOption', field, index }];
     if (text.length > MAX_OPTION_LENGTH) return [{ cause: 'tooLong', field, index }];
     return texts.indexOf(text) < index ? [{ cause: 'duplicateOption', field, index }] : [];
   });
+}
+
+function findOptionIssues(options: readonly string[]): ContentIssue[] {
+  const field = 'options';
+  if (options.length < MIN_OPTION_COUNT) return [{ cause: 'tooFewOptions', field }];
+  if (options.length > MAX_OPTION_COUNT) return [{ cause: 'tooManyOptions', field }];
+  return findOptionTextIssues(options);
 }
 
 function findKeyIssues(keyIndex: number | null, optionCount: number): ContentIssue[] {

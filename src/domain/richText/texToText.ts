@@ -24,7 +24,8 @@ function parenthesize(text: string): string {
   return /[\s+\-/·×→=,]/.test(text) ? `(${text})` : text;
 }
 
-function formatScript(operator: '^' | '_', text: string): string {
+/** Uses Unicode's raised or lowered characters when it has all of them. */
+export function formatScript(operator: '^' | '_', text: string): string {
   const characters = [...text].map(character => SCRIPT_CHARACTERS[operator].get(character));
   return characters.includes(undefined) ? operator + parenthesize(text) : characters.join('');
 }

@@ -1,11 +1,13 @@
 import { parseMarkup } from './parseMarkup';
 import type { Block, Inline } from './richText';
-import { texToText } from './texToText';
+import { formatScript, texToText } from './texToText';
+
+const SCRIPT_OPERATORS = { sub: '_', sup: '^' } as const;
 
 function getNodeText(node: Block | Inline): string {
   switch (node.kind) {
     case 'text':
-      return node.text;
+      return node.script ? formatScript(SCRIPT_OPERATORS[node.script], node.text) : node.text;
     case 'formula':
       return texToText(node.tex);
     case 'display':

@@ -1,6 +1,6 @@
 import { listPictureIds } from '../../domain/bank/questionPictures';
 import type { QuestionDraft } from '../../domain/bank/questionRules';
-import type { Question } from '../../domain/bank/records';
+import type { Question, QuestionTags } from '../../domain/bank/records';
 import type { FileContent } from '../../platform/types/files';
 import type { Workspace } from '../workspace/createWorkspace';
 import type { Transaction } from '../workspace/transaction';
@@ -13,11 +13,6 @@ export interface NewQuestions {
   drafts: readonly QuestionDraft[];
   pictures?: UnsavedPictures;
 }
-
-/** A field that is undefined stays as it is. */
-export type TagChanges = Partial<
-  Pick<Question, 'topic' | 'week' | 'outcomeIds' | 'estimatedDifficulty'>
->;
 
 /** Lists questions, newest first. */
 export async function listQuestions(workspace: Workspace, courseId: string): Promise<Question[]> {
@@ -67,14 +62,11 @@ export function updateQuestion(
 
 export function tagQuestions(
   workspace: Workspace,
-  { questions, changes }: { questions: readonly Question[]; changes: TagChanges },
+  { questions, changes }: { questions: readonly Question[]; changes: Partial<QuestionTags> },
 ): Promise<void> {
-  const definedChanges = Object.fromEntries(
-    Object.entries(changes).filter(([, value]) => value !== undefined),
-  );
   return workspace.runTransaction(transaction => {
     for (const question of questions) {
-      transaction.putRecord('question', { ...question, ...definedChanges });
+      transaction.putRecord('question', { ...question, ...changes });
     }
   });
 }

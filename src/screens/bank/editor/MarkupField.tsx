@@ -1,0 +1,103 @@
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { TextField, type TextFieldProps } from '../../../components/TextField';
+import { TypesetView } from '../../../components/TypesetView';
+import { MAX_STEM_LENGTH } from '../../../domain/bank/questionRules';
+import {
+  insertSnippet,
+  type Snippet,
+  type TextSelection,
+} from '../../../domain/richText/insertSnippet';
+import { parseMarkup } from '../../../domain/richText/parseMarkup';
+import { listBrokenFormulas } from '../../../domain/richText/typesetText';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useLocale } from '../../../hooks/useLocale';
+import { useTypesetText } from '../../../hooks/useTypesetText';
+import { type SnippetTarget, useEditor } from './editorContext';
+import { readShortcut } from './readShortcut';
+import { SHORTCUT_SNIPPETS } from './snippets';
+import { useGrowingHeight } from './useGrowingHeight';
+
+/** A formula is nearly always broken while it is being typed. */
+const FORMULA_CHECK_DEBOUNCE_MS = 500;
+
+interface MarkupFieldProps extends Omit<TextFieldProps, 'value' | 'error'> {
+  name: 'stem' | `options.${number}.text`;
+  minLineCount: number;
+}
+
+/** A field of rich text, into which the symbol row inserts at the cursor. */
+export function MarkupField({ name, minLineCount, className, ...fieldProps }: MarkupFieldProps) {
+  const { t } = useLocale();
+  const isWide = useIsWideLayout();
+  const { form, snippetTargets, describeIssue, handleSaveShortcut } = useEditor();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { value } = field;
+  const selection = useRef<TextSelection>({ start: value.length, end: value.length });
+  // Set only after an insertion, because a permanently controlled selection jumps on Android.
+  const [forcedSelection, setForcedSelection] = useState<TextSelection>();
+  const [isFocused, setIsFocused] = useState(false);
+  const heightProps = useGrowingHeight(value, minLineCount);
+
+  const richText = useMemo(() => parseMarkup(value.slice(0, MAX_STEM_LENGTH)), [value]);
+  const typesetText = useTypesetText(richText, FORMULA_CHECK_DEBOUNCE_MS);
+  const broken = listBrokenFormulas(typesetText).at(0);
+  const formulaError =
+    broken && t('bank.editor.brokenFormula', { tex: broken.text, reason: broken.formulaError });
+
+  function handleInsert(snippet: Snippet) {
+    const edited = insertSnippet(value, selection.current, snippet);
+    form.setFocus(name);
+    field.onChange(edited.text);
+    selection.current = edited.selection;
+    setForcedSelection(edited.selection);
+  }
+
+  const target: SnippetTarget = useRef(null);
+  useImperativeHandle(target, () => handleInsert);
+  useEffect(() => {
+    snippetTargets.current.push(target);
+    return () => {
+      snippetTargets.current = snippetTargets.current.filter(other => other !== target);
+    };
+  }, [snippetTargets]);
+
+  return (
+    <View className={className}>
+      <TextField
+        {...fieldProps}
+        ref={field.ref}
+        multiline
+        font="question"
+        autoCorrect={false}
+        value={value}
+        error={describeIssue(fieldState.error) ?? formulaError}
+        selection={forcedSelection}
+        {...heightProps}
+        onChangeText={text => {
+          setForcedSelection(undefined);
+          field.onChange(text);
+        }}
+        onSelectionChange={event => {
+          selection.current = event.nativeEvent.selection;
+          setForcedSelection(undefined);
+        }}
+        onFocus={() => {
+          setIsFocused(true);
+          snippetTargets.current = [...new Set([target, ...snippetTargets.current])];
+        }}
+        onBlur={() => setIsFocused(false)}
+        onKeyPress={event => {
+          const snippet = SHORTCUT_SNIPPETS.get(readShortcut(event)?.key);
+          if (!snippet) return handleSaveShortcut(event);
+          event.preventDefault();
+          handleInsert(snippet);
+        }}
+      />
+      {!isWide && isFocused && /[$\\]/.test(value) && (
+        <TypesetView text={typesetText} className="px-3 pt-2" />
+      )}
+    </View>
+  );
+}
