@@ -5,7 +5,7 @@ import type { GroupWeights } from './extremeGroups';
 /** Fewer students than this give no discrimination and no measured difficulty tag. */
 export const MIN_SAMPLE_SIZE = 10;
 
-export type NotComputableCause =
+type NotComputableCause =
   | 'nobodyAnswered'
   | 'tooFewStudents'
   | 'groupDidNotAnswer'
@@ -49,7 +49,10 @@ function tallyAnswers(answers: readonly ScoredAnswer[], weights?: readonly numbe
     const weight = weights ? weights[index] : 1;
     if (weight === 0) continue;
     const { status, chosenOptionIndex } = answers[index];
-    counts[status] += weight;
+    // Without a JIT, a computed key costs several times as much as a named property.
+    if (status === 'right') counts.right += weight;
+    else if (status === 'wrong') counts.wrong += weight;
+    else counts[status] += weight;
     if (chosenOptionIndex !== null) optionCounts[chosenOptionIndex] += weight;
   }
   const answeredCount = counts.right + counts.partial + counts.wrong;

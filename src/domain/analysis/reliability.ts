@@ -3,7 +3,7 @@ import { computeVariance } from './descriptiveStatistics';
 import type { Statistic } from './itemStatistics';
 import type { ResponseMatrix } from './responseMatrix';
 
-export type ReliabilityRating = 'excellent' | 'good' | 'fair' | 'low';
+type ReliabilityRating = 'excellent' | 'good' | 'fair' | 'low';
 
 export interface Reliability {
   kr20: number;

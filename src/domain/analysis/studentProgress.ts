@@ -10,7 +10,7 @@ const MAX_RELATIVE_DROP = 0.2;
 const MIN_ATTENDANCE_RATIO = 0.7;
 const MIN_SESSION_COUNT = 3;
 
-export type Concern = 'lowOverall' | 'dropped' | 'missedExam' | 'lowAttendance';
+type Concern = 'lowOverall' | 'dropped' | 'missedExam' | 'lowAttendance';
 
 export interface ClassExam extends WeightedExam {
   ranking: ExamRanking;

@@ -13,8 +13,7 @@ import { hasSuspectedKey, isWeakItem, sortByUrgency } from '../../../domain/anal
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
 import type { ExamReport } from '../../../services/analysis/examReport';
-import { ListRow } from '../../../components/ListRow';
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
+import { AttainmentRow } from '../../accreditation/AttainmentRow';
 import { QuestionCard } from './QuestionCard';
 import { useRankedEntries } from './useRankedEntries';
 
@@ -114,7 +113,7 @@ export function useStudentsContent(report: ExamReport): SegmentContent {
 }
 
 export function useOutcomesContent({ attainments, course }: ExamReport): SegmentContent {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   const navigation = useAppNavigation();
   const rowKeys = attainments.map(attainment => attainment.outcome.id);
   return {
@@ -126,13 +125,8 @@ export function useOutcomesContent({ attainments, course }: ExamReport): Segment
     rowKeys,
     renderRow: index => (
       <GroupedRow index={index} rowCount={attainments.length}>
-        <ListRow
-          variant="flat"
-          title={attainments[index].outcome.code}
-          subtitle={attainments[index].outcome.text}
-          trailing={
-            <AppText variant="heading">{formatRatio(attainments[index].ratio, language)}</AppText>
-          }
+        <AttainmentRow
+          attainment={attainments[index]}
           onPress={() =>
             navigation.navigate('LearningOutcome', {
               courseId: course.id,
