@@ -1,3 +1,3 @@
-import { mountInstructorApp } from './mountInstructorApp';
+import { mountAppForPath } from './mountAppForPath';
 
-mountInstructorApp();
+void mountAppForPath(async () => (await import('./mountInstructorApp')).mountInstructorApp());

@@ -37,7 +37,7 @@ const LEARNING_OUTCOMES: { text: string; weights: (OutcomeWeight | undefined)[] 
   { text: 'Compute and interpret integrals', weights: [2, undefined, 3] },
 ];
 
-function createRosterEntry(index: number) {
+export function createRosterEntry(index: number) {
   return {
     number: String(20240101 + index),
     name: `${GIVEN_NAMES[index % GIVEN_NAMES.length]} ${SURNAMES[index % SURNAMES.length]}`,

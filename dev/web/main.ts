@@ -1,3 +1,3 @@
-import { mountDevApp } from './mountDevApp';
+import { mountAppForPath } from '../../web/mountAppForPath';
 
-mountDevApp();
+void mountAppForPath(async () => (await import('./mountDevApp')).mountDevApp());

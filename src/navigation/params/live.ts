@@ -1,3 +1,4 @@
 export type LiveParams = {
+  NewActivity: { courseId: string; kind: string; activityId: string };
   Activity: { activityId: string };
 };

@@ -1,3 +1,3 @@
 export type StudentParams = {
-  Join: undefined;
+  Join: { code?: string } | undefined;
 };

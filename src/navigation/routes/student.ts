@@ -1,4 +1,7 @@
+import { JoinScreen } from '../../screens/student/JoinScreen';
 import type { StudentParams } from '../params/student';
 import type { RouteTable } from './routeTable';
 
-export const studentRoutes: RouteTable<StudentParams> = {};
+export const studentRoutes: RouteTable<StudentParams> = {
+  Join: { path: 'join/:code?', screen: JoinScreen },
+};

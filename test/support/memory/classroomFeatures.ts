@@ -1,3 +1,22 @@
 import type { Feature, ServerContext } from '../../../server/context';
+import { createCodeResolvers } from '../../../server/features/classroom/codeResolvers';
+import { createClassroom } from '../../../server/features/classroom/createClassroom';
+import { assembleClassroomFeature } from '../../../server/features/classroom/routes';
+import { assembleLiveFeature } from '../../../server/features/live/routes';
+import {
+  createMemoryProjectorLinkStore,
+  createMemorySessionStore,
+  type MemorySessions,
+} from './classroom';
+import { createMemoryLiveStore } from './live';
 
-export const createMemoryClassroomFeatures: (context: ServerContext) => Feature[] = () => [];
+export function createMemoryClassroomFeatures(context: ServerContext): Feature[] {
+  const sessionsById: MemorySessions = new Map();
+  const store = { ...createMemorySessionStore(sessionsById), ...createMemoryProjectorLinkStore() };
+  // The in-memory backend has no sockets to notify.
+  const classroom = createClassroom(context, store, () => undefined);
+  return [
+    assembleClassroomFeature(context, classroom, createCodeResolvers(context, classroom)),
+    assembleLiveFeature(context, classroom, createMemoryLiveStore(sessionsById)),
+  ];
+}

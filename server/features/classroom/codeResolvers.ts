@@ -1,0 +1,9 @@
+import type { ServerContext } from '../../context';
+import { createLiveCodeResolver } from '../live/codeResolver';
+import type { CodeResolver } from './admitStudent';
+import type { Classroom } from './createClassroom';
+
+/** One resolver for each kind of session, in the order in which they are asked. */
+export function createCodeResolvers(context: ServerContext, classroom: Classroom): CodeResolver[] {
+  return [createLiveCodeResolver(context, classroom)];
+}

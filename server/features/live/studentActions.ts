@@ -1,0 +1,123 @@
+import { randomInt } from 'node:crypto';
+import { classroomRefusals } from '../../../src/contract/classroom';
+import { liveRefusals } from '../../../src/contract/live';
+import type { StudentStatus } from '../../../src/contract/liveSchemas';
+import { commonRefusals } from '../../../src/contract/refusal';
+import { DAY_MS } from '../../../src/domain/common/time';
+import type { RosterEntry } from '../../../src/domain/course/roster';
+import { normalizeStudentNumber } from '../../../src/domain/course/studentNumber';
+import { areValidAnswers, scoreAnswers, sumPoints } from '../../../src/domain/live/answerRules';
+import type { Answer } from '../../../src/domain/live/records';
+import type { ServerContext } from '../../context';
+import { RefusalError } from '../../http/route';
+import type { JoinedDevice } from '../classroom/admitStudent';
+import type { Classroom } from '../classroom/createClassroom';
+import { areScoresVisible } from './scoreVisibility';
+import type { LiveStore, Participant, StudentState } from './store';
+
+/** Limits an activity to 16,000 devices. One counter would serialize a whole hall's joins. */
+const JOIN_COUNTER_COUNT = 16;
+const JOIN_LIMIT_PER_COUNTER = { maxCount: 1000, windowMs: DAY_MS };
+
+export function createStudentActions(
+  { clock, rateLimiter }: ServerContext,
+  classroom: Classroom,
+  store: LiveStore,
+) {
+  function toStatus({ sessionId }: JoinedDevice, state: StudentState): StudentStatus {
+    const { kind, hasEnded, participant, responseCount, averagePoints } = state;
+    const submission = participant?.submission;
+    const isScored = submission && areScoresVisible(state, hasEnded);
+    return {
+      kind,
+      hasEnded,
+      identity: participant,
+      hasSubmitted: Boolean(submission),
+      score: isScored ? { points: submission.points, maxPoints: sumPoints(state.rules) } : null,
+      standing:
+        isScored && participant.rank !== null && averagePoints !== null
+          ? { rank: participant.rank, responseCount, averagePoints }
+          : null,
+      noticeChannel: classroom.getNoticeChannel(sessionId, 'students'),
+    };
+  }
+
+  async function loadState(device: JoinedDevice): Promise<StudentState> {
+    const state = await store.findStudentState(device);
+    if (!state) throw new RefusalError(classroomRefusals.sessionClosed);
+    return state;
+  }
+
+  async function loadJoinedState(device: JoinedDevice) {
+    const { participant, ...state } = await loadState(device);
+    if (!participant) throw new RefusalError(liveRefusals.notJoined);
+    return { ...state, participant };
+  }
+
+  async function consumeJoinLimit(sessionId: string): Promise<void> {
+    const key = `live-join:${sessionId}:${randomInt(JOIN_COUNTER_COUNT)}`;
+    if (!(await rateLimiter.tryConsume(key, JOIN_LIMIT_PER_COUNTER))) {
+      throw new RefusalError(liveRefusals.activityFull);
+    }
+  }
+
+  async function joinActivity(device: JoinedDevice, { number, name }: RosterEntry) {
+    const state = await loadState(device);
+    if (state.hasEnded) throw new RefusalError(classroomRefusals.sessionClosed);
+    if (state.participant?.submission) throw new RefusalError(liveRefusals.deviceUsed);
+    await classroom.assertOnRoster(device, state.rosterSize, number);
+    if (!state.participant) await consumeJoinLimit(device.sessionId);
+
+    const identity = { number: normalizeStudentNumber(number), name };
+    if (!(await store.saveParticipant(device, identity))) {
+      throw new RefusalError(liveRefusals.numberUsed);
+    }
+    classroom.notifyAudiences(device.sessionId, 'staff');
+    return { ...toStatus(device, state), identity };
+  }
+
+  /** Returns true for a retry of the stored attempt, and refuses a second attempt. */
+  function isRetry({ submission }: Participant, attemptId: string): boolean {
+    if (submission && submission.attemptId !== attemptId) {
+      throw new RefusalError(liveRefusals.deviceUsed);
+    }
+    return submission !== null;
+  }
+
+  async function submitResponse(device: JoinedDevice, attemptId: string, answers: Answer[]) {
+    const state = await loadJoinedState(device);
+    if (isRetry(state.participant, attemptId)) return toStatus(device, state);
+    if (!areValidAnswers(state.rules, answers)) throw new RefusalError(commonRefusals.invalidInput);
+
+    const points = scoreAnswers(state.rules, answers);
+    const submission = { attemptId, answers, points, submittedAt: clock.now() };
+    if (await store.saveSubmission(device, submission)) {
+      classroom.notifyAudiences(device.sessionId, 'staff');
+      return toStatus(device, { ...state, participant: { ...state.participant, submission } });
+    }
+    // A concurrent copy of this attempt may have been stored since the state was read.
+    const currentState = await loadJoinedState(device);
+    if (isRetry(currentState.participant, attemptId)) return toStatus(device, currentState);
+    throw new RefusalError(
+      currentState.hasEnded ? classroomRefusals.sessionClosed : liveRefusals.numberUsed,
+    );
+  }
+
+  async function getStatus(device: JoinedDevice): Promise<StudentStatus> {
+    return toStatus(device, await loadState(device));
+  }
+
+  async function listPrompts(device: JoinedDevice) {
+    await loadJoinedState(device);
+    return store.listPrompts(device.sessionId);
+  }
+
+  async function getPicture(device: JoinedDevice, fileId: string): Promise<string> {
+    await loadJoinedState(device);
+    const dataUri = await store.findPicture(device.sessionId, fileId);
+    if (dataUri === null) throw new RefusalError(commonRefusals.notFound);
+    return dataUri;
+  }
+
+  return { getStatus, joinActivity, listPrompts, getPicture, submitResponse };
+}

@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+import type { Admission, SessionKind } from '../../contract/classroom';
+import { ActivityProjection } from './ActivityProjection';
+
+/** What the classroom computer shows, for each kind of session. */
+export const PROJECTOR_VIEWS: Partial<
+  Record<SessionKind, ComponentType<{ admission: Admission }>>
+> = {
+  live: ActivityProjection,
+};

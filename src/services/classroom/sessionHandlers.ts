@@ -1,0 +1,15 @@
+import type { SessionKind } from '../../contract/classroom';
+import type { RecordKind } from '../../domain/workspace/recordKinds';
+import { copyActivityResults } from '../live/copyActivityResults';
+import type { ClassroomServices } from './classroomServices';
+
+interface SessionHandler {
+  /** The workspace record that has the session's id. Deleting it deletes the session. */
+  recordKind: RecordKind;
+  /** Fetches an ended session and stores it in the workspace. Must be safe to repeat. */
+  copyResults(services: ClassroomServices, sessionId: string): Promise<void>;
+}
+
+export const SESSION_HANDLERS: Partial<Record<SessionKind, SessionHandler>> = {
+  live: { recordKind: 'liveActivity', copyResults: copyActivityResults },
+};
