@@ -34,10 +34,9 @@ export function listSummaryFigures(attainments: readonly Attainment[], locale: L
 }
 
 export function describeReach(attainment: Attainment, locale: Locale): string {
-  const { studentCount, reachedCount, reachedRatio } = attainment;
+  const { studentCount, reachedRatio } = attainment;
   return locale.t('accreditation.reach', {
     count: studentCount,
-    reached: reachedCount,
     share: formatPreciseRatio(reachedRatio, locale),
   });
 }

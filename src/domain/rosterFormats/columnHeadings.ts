@@ -44,6 +44,7 @@ export type HeadingRole = keyof typeof HEADING_PATTERNS;
 
 const HEADING_ROLES = Object.keys(HEADING_PATTERNS) as HeadingRole[];
 const MAX_HEADING_LENGTH = 100;
+const MAX_EXAMINED_CELL_COUNT = 50;
 
 export function getHeadingRole(heading: string): HeadingRole | null {
   if (heading.length > MAX_HEADING_LENGTH) return null;
@@ -57,7 +58,8 @@ export function getHeadingRole(heading: string): HeadingRole | null {
 
 /** One known word is not enough: a title row or a student's row can hold one. */
 export function isRosterHeader(cells: readonly string[]): boolean {
-  if (cells.some(cell => /^\s*\d{5,}\s*$/.test(cell))) return false;
-  const roles = cells.map(getHeadingRole).filter(role => role !== null);
+  const leadingCells = cells.slice(0, MAX_EXAMINED_CELL_COUNT);
+  if (leadingCells.some(cell => /^\s*\d{5,}\s*$/.test(cell))) return false;
+  const roles = leadingCells.map(getHeadingRole).filter(role => role !== null);
   return roles.length >= 2 && roles.some(role => role !== 'detail');
 }

@@ -43,8 +43,8 @@ function copyRows(gradebook: Gradebook, choices: GradebookChoices): string[][] {
     const cells = [...row.cells];
     if (choices.gradeColumnIndex !== null || rowIndex < gradebook.headerIndex) return cells;
     let newCell = row === gradebook.maxPointsRow ? formatGrade(choices.maxPoints, gradebook) : '';
-    // The heading is the only text that is added, so it alone is kept from becoming a formula.
-    if (rowIndex === gradebook.headerIndex) newCell = choices.newHeading.replace(/^[=+@-]/, "'$&");
+    if (rowIndex === gradebook.headerIndex) newCell = choices.newHeading;
+    while (cells.length < gradebook.newColumnIndex) cells.push('');
     cells.splice(gradebook.newColumnIndex, 0, newCell);
     return cells;
   });

@@ -35,6 +35,8 @@ export interface Gradebook extends DelimitedTable {
 
 const BLACKBOARD_MAX_POINTS = /\[[^\]:]{1,30}: ?([\d.,]+)/;
 const PLATFORM_SUFFIX = / (?:\[.*|\(\d+\))$/;
+/** Spares what a platform must read back: a lone dash, a signed grade or a phone number. */
+const FORMULA = /^(?:[=@]|[+-](?![\d\s.,%()-]*$))/;
 
 function describeColumns(table: DelimitedTable) {
   const maxPointsRow = table.rows.find(row => /^points possible$/i.test(row.cells[0].trim()));
@@ -85,7 +87,12 @@ export function findExamColumn(gradebook: Gradebook, examName: string): GradeCol
 /** Writes `rows` with the delimiter, quoting, line breaks and encoding of `gradebook`. */
 export function encodeGradebook(gradebook: Gradebook, rows: string[][]): Uint8Array {
   const { delimiter, lineBreak, quotesEveryCell, markedEncoding } = gradebook;
-  const body = Papa.unparse(rows, { delimiter, newline: lineBreak, quotes: quotesEveryCell });
+  const body = Papa.unparse(rows, {
+    delimiter,
+    newline: lineBreak,
+    quotes: quotesEveryCell,
+    escapeFormulae: FORMULA,
+  });
   const text = `${markedEncoding ? '\ufeff' : ''}${body}${lineBreak}`;
   if (markedEncoding === 'utf-16le') return utf16fromString(text, 'uint8-le');
   if (markedEncoding === 'utf-16be') return utf16fromString(text, 'uint8-be');

@@ -7,7 +7,9 @@ import type { RosterColumns } from './detectColumns';
 import { hasDigit, isScientificNotation, readNameCell, readNumberCell } from './rosterCells';
 import type { RosterFailure } from './rosterFailure';
 
-type SkipReason = 'title' | 'noNumber' | 'noName' | 'repeated';
+const TOTAL_LABEL = /^(?:total|sum|count|average|toplam|ortalama|summe|gesamt|anzahl):?$/i;
+
+type SkipReason = 'title' | 'total' | 'noNumber' | 'noName' | 'repeated';
 
 export interface SkippedRow extends TableRow {
   reason: SkipReason;
@@ -31,6 +33,7 @@ export function readRosterEntry({ cells }: TableRow, columns: RosterColumns): Ro
 }
 
 function getSkipReason(entry: RosterEntry, row: TableRow, hasHeader: boolean): SkipReason | null {
+  if (TOTAL_LABEL.test(entry.name) || TOTAL_LABEL.test(entry.number)) return 'total';
   if (!hasDigit(entry.number)) {
     if (isRosterHeader(row.cells)) return 'title';
     // Only a heading can vouch for a student number that has no digit.

@@ -94,7 +94,6 @@ export function CourseAttainmentView({ accreditation }: SectionProps) {
   return (
     <>
       <LearningOutcomeSection accreditation={accreditation} />
-      <ProgramOutcomeSection accreditation={accreditation} />
       <View className="flex-row gap-3">
         <ShortcutTile
           icon={GraduationCap}
@@ -103,7 +102,7 @@ export function CourseAttainmentView({ accreditation }: SectionProps) {
         />
         <ShortcutTile
           icon={Grid3x3}
-          label={t('accreditation.matrix.title')}
+          label={t('accreditation.matrix.shortcut')}
           onPress={() => navigation.navigate('MappingMatrix', { courseId })}
         />
         <ShortcutTile
@@ -112,6 +111,7 @@ export function CourseAttainmentView({ accreditation }: SectionProps) {
           onPress={() => navigation.navigate('Course', { courseId, segment: 'evidence' })}
         />
       </View>
+      <ProgramOutcomeSection accreditation={accreditation} />
       <SectionHeading title={t('accreditation.links.title')} />
       <ResponsiveGrid>
         <ListRow

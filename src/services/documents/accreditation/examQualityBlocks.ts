@@ -23,7 +23,10 @@ export function buildExamQualityBlocks(
   if (!analysis.summary) return [];
   const { name, date } = gradedExam.exam;
   const figures = [
-    ...listHeadlineFigures(analysis, context),
+    ...listHeadlineFigures(analysis, context).map(figure => ({
+      ...figure,
+      label: figure.label[0].toUpperCase() + figure.label.slice(1),
+    })),
     ...listSpreadFigures(analysis, context),
   ];
   const headers = [

@@ -1,0 +1,84 @@
+import { expect, test } from 'vitest';
+import { loadAttendanceRates } from '../../src/services/attendance/loadAttendanceRates';
+import { loadGradedExam } from '../../src/services/grading/loadGradedExam';
+import { correctStudent } from '../../src/services/roster/correctStudent';
+import {
+  addStudent,
+  importRoster,
+  loadRoster,
+  removeStudent,
+} from '../../src/services/roster/roster';
+import type { Workspace } from '../../src/services/workspace/createWorkspace';
+import { COURSE_ID, EXAM_ID } from '../support/buildRecords';
+import { createAssessedCourse } from '../support/createAssessedCourse';
+
+const CORRECTED_ENTRY = { number: '90009', name: 'Mira Tolland' };
+
+async function loadRosterNumbers(workspace: Workspace) {
+  return (await loadRoster(workspace, COURSE_ID)).map(student => student.number);
+}
+
+async function loadPointsByStudent(workspace: Workspace) {
+  const { gradedResults } = (await loadGradedExam(workspace, EXAM_ID))!;
+  return Object.fromEntries(
+    gradedResults.map(({ student, score }) => [student?.number, score.points]),
+  );
+}
+
+test('importing again replaces the roster', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  await importRoster(workspace, COURSE_ID, [students[1], { number: '90004', name: 'Yuki Mori' }]);
+  expect(await loadRosterNumbers(workspace)).toEqual(['90002', '90004']);
+});
+
+test('students who leave keep their results', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  await importRoster(workspace, COURSE_ID, [students[1]]);
+  expect(await loadPointsByStudent(workspace)).toEqual({ 90001: 300, 90002: 200, 90003: 0 });
+});
+
+test('a removed student can be added again', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  await removeStudent(workspace, students[0]);
+  await addStudent(workspace, COURSE_ID, students[0]);
+  expect(await loadRosterNumbers(workspace)).toEqual(['90001', '90002', '90003']);
+});
+
+test('a corrected number takes its results along', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  await correctStudent(workspace, students[0], CORRECTED_ENTRY);
+  expect(await loadPointsByStudent(workspace)).toEqual({ 90009: 300, 90002: 200, 90003: 0 });
+});
+
+test('a corrected number takes its attendance along', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  await workspace.runTransaction(transaction =>
+    transaction.putRecord('attendanceSession', {
+      id: 'session',
+      courseId: COURSE_ID,
+      week: 1,
+      startedAt: 1,
+      endedAt: 2,
+      marks: [{ studentNumber: '90001', status: 'present', source: 'qr', markedAt: 1 }],
+    }),
+  );
+  await correctStudent(workspace, students[0], CORRECTED_ENTRY);
+  expect((await loadAttendanceRates(workspace, COURSE_ID)).get('90009')?.ratio).toBe(1);
+});
+
+test('a classmate’s number is refused, and nothing changes', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  const rosterBefore = await loadRoster(workspace, COURSE_ID);
+  await expect(
+    correctStudent(workspace, students[0], { number: '90002', name: 'Mira' }),
+  ).rejects.toMatchObject({ messageKey: 'roster.numberInUse' });
+  expect(await loadRoster(workspace, COURSE_ID)).toEqual(rosterBefore);
+});
+
+test('the number of a student who left is refused', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  await removeStudent(workspace, students[1]);
+  await expect(correctStudent(workspace, students[0], students[1])).rejects.toMatchObject({
+    messageKey: 'roster.numberOfFormerStudent',
+  });
+});
