@@ -4,7 +4,7 @@ import { FULL_CREDIT, type SourceAnswer } from './sourceEntry';
 
 const TRUE_WORD = /^(true|t|dogru|d|wahr|vrai|verdadero|verdadeiro|vero)\.?$/;
 const FALSE_WORD = /^(false|f|yanlis|falsch|faux|falso)\.?$/;
-const KEY_LETTER = /^\(?([a-z])(?:[.)]?$|[.)]\s+(?![a-z][.)]))/i;
+const KEY_LETTER = /^\(?([a-z])(?:\)?\.?$|[.)]\s+(.+))/i;
 
 /** Null for any other text. "Y" is left out: it is yes in English and false in Turkish. */
 export function parseTruthValue(text: string): boolean | null {
@@ -25,10 +25,21 @@ export function createTruthAnswers(isTrue: boolean): SourceAnswer[] {
   return createKeyedAnswers(['true', 'false'], isTrue ? 0 : 1);
 }
 
+function getWording(text: string): string {
+  return foldText(text).replace(/[\s.$\\()]/g, '');
+}
+
 /** Returns -1 unless `keyText` names exactly one option, by its letter or by its text. */
 function findKeyIndex(keyText: string, options: readonly string[]): number {
-  const letter = KEY_LETTER.exec(keyText)?.[1];
-  if (letter && getLetterIndex(letter) < options.length) return getLetterIndex(letter);
+  const [, letter, quotedText] = KEY_LETTER.exec(keyText) ?? [];
+  const letteredOption = letter ? options[getLetterIndex(letter)] : undefined;
+  // Text after the letter must repeat that option, or else the two may disagree.
+  if (
+    letteredOption !== undefined &&
+    (!quotedText || getWording(quotedText) === getWording(letteredOption))
+  ) {
+    return getLetterIndex(letter);
+  }
   const truthValue = letter ? null : parseTruthValue(keyText);
   const index = options.findIndex(
     option => option === keyText || (truthValue !== null && parseTruthValue(option) === truthValue),

@@ -1,15 +1,15 @@
 const MAX_TEX_LENGTH = 4000;
 
-/** A formula never holds its own opening delimiter, which keeps a search for formulas linear. */
-function createTexSource(excludedCharacters: string, excludedEscapes = ''): string {
+/** A formula never holds its own bracket delimiters, which keeps a search for formulas linear. */
+function createTexSource(excludedEscapes: string, excludedCharacters = ''): string {
   return `(?:[^\\\\${excludedCharacters}]|\\\\[^${excludedEscapes}]){1,${MAX_TEX_LENGTH}}?`;
 }
 
 // These are regular expression sources, with no capturing groups.
-export const DISPLAY_FORMULA = String.raw`\$\$${createTexSource('$')}\$\$|\\\[${createTexSource('', '[')}\\\]`;
-export const BRACKETED_FORMULA = String.raw`\\\(${createTexSource('', '(')}\\\)`;
+export const DISPLAY_FORMULA = String.raw`\$\$${createTexSource('[\\]', '$')}\$\$|\\\[${createTexSource('[\\]')}\\\]`;
+export const BRACKETED_FORMULA = String.raw`\\\(${createTexSource('()')}\\\)`;
 /** No space inside either dollar sign and no digit after the last, so "$5 and $10" is text. */
-export const DOLLAR_FORMULA = String.raw`\$(?!\s)(?:${createTexSource('$\\n')})??(?:[^\s\\$]|\\\S)\$(?!\d)`;
+export const DOLLAR_FORMULA = String.raw`\$(?!\s)(?:${createTexSource('()', '$\\n')})??(?:[^\s\\$]|\\[^\s()])\$(?!\d)`;
 
 export const PICTURE = String.raw`!\[[^[\]\n]*\]\(picture:[\w-]+ [1-9]\d{0,3}x[1-9]\d{0,3}\)`;
 export const ESCAPE = '\\\\[\\\\$*`<!]';

@@ -21,7 +21,7 @@ const SPACE_COMMAND = /^([,;:\s]|q?quad|hline)$/;
 const MAX_GROUP_DEPTH = 50;
 
 function parenthesize(text: string): string {
-  return /[\s+\-/·×→=,]/.test(text) ? `(${text})` : text;
+  return /[\s+\-/·×→=,]|\w[a-zα-ω√]/i.test(text) ? `(${text})` : text;
 }
 
 /** Uses Unicode's raised or lowered characters when it has all of them. */
@@ -47,9 +47,14 @@ export function texToText(tex: string): string {
     return text;
   }
 
+  function readFraction(depth: number): string {
+    const fraction = `${parenthesize(readArgument(depth))}/${parenthesize(readArgument(depth))}`;
+    return /^[\w(]/.test(tokens[index] ?? '') ? `(${fraction})` : fraction;
+  }
+
   function readCommand(name: string, depth: number): string {
     if (/^[dtc]?frac$/.test(name)) {
-      return `${parenthesize(readArgument(depth))}/${parenthesize(readArgument(depth))}`;
+      return readFraction(depth);
     }
     if (name === 'sqrt') {
       const degree = tokens[index] === '[' ? readGroup(']', depth).slice(1) : '';

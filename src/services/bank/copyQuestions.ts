@@ -17,7 +17,10 @@ interface QuestionCopy {
 }
 
 /** Reads every picture of `questions` by file id. Throws if one is not on this device. */
-export async function readQuestionPictures(reader: RecordReader, questions: readonly Question[]) {
+export async function readQuestionPictures(
+  reader: Pick<RecordReader, 'readFile'>,
+  questions: readonly Question[],
+) {
   const pictures = new Map<string, FileContent>();
   for (const fileId of listPictureIds(questions)) {
     const picture = await reader.readFile(fileId);

@@ -22,7 +22,7 @@ function createCsvHeader(t: TFunction): string[] {
 }
 
 export async function exportBank(
-  reader: RecordReader,
+  reader: Pick<RecordReader, 'readFile'>,
   { questions, outcomes, format }: BankExport,
   { t, reportProgress }: DocumentContext,
 ): Promise<Uint8Array> {

@@ -32,6 +32,8 @@ const MACROS = {
 const FORMULA_SCALE = 1.15;
 const MAX_FORMULA_SIZE_EM = 300;
 
+export class TextFontRequiredError extends Error {}
+
 /** Draws the characters that the TeX fonts lack as outlines of the question font. */
 class OutlineOutput extends SVG<LiteElement, LiteText, LiteDocument> {
   textFont: Font | null = null;
@@ -39,8 +41,9 @@ class OutlineOutput extends SVG<LiteElement, LiteText, LiteDocument> {
   private layOutText(text: string) {
     let width = 0;
     const glyphs = [...text].map(character => {
-      const glyph = this.textFont?.glyphForCodePoint(character.codePointAt(0) ?? 0);
-      if (!this.textFont || !glyph?.id) throw new Error(`Unsupported character ${character}`);
+      if (!this.textFont) throw new TextFontRequiredError();
+      const glyph = this.textFont.glyphForCodePoint(character.codePointAt(0) ?? 0);
+      if (glyph.id === 0) throw new Error(`Unsupported character ${character}`);
       const scale = PATH_UNITS_PER_EM / this.textFont.unitsPerEm / FORMULA_SCALE;
       const transform = `translate(${width}) scale(${scale})`;
       width += glyph.advanceWidth * scale;

@@ -4,7 +4,6 @@ import type { TypesetInline } from '../../domain/richText/typesetText';
 import type { FontLoader } from '../../platform/types/files';
 
 const MAX_CACHED_FORMULAS = 2000;
-const NON_ASCII = /[\u0080-\uffff]/;
 
 const formulaCache = new Map<string, TypesetInline>();
 const textFonts = new WeakMap<FontLoader, Font>();
@@ -20,6 +19,24 @@ async function loadTextFont(loadFont: FontLoader): Promise<Font> {
   return font;
 }
 
+async function convertFormula(
+  tex: string,
+  isDisplayed: boolean,
+  loadFont: FontLoader,
+  textFont: Font | null = null,
+): Promise<TypesetInline> {
+  const { convertTex, TextFontRequiredError } = await import('./texEngine');
+  try {
+    return { kind: 'formula', label: texToText(tex), ...convertTex(tex, isDisplayed, textFont) };
+  } catch (error) {
+    if (error instanceof TextFontRequiredError) {
+      return convertFormula(tex, isDisplayed, loadFont, await loadTextFont(loadFont));
+    }
+    const formulaError = error instanceof Error ? error.message : String(error);
+    return { kind: 'text', text: tex.replace(/\s+/g, ' '), isCode: true, formulaError };
+  }
+}
+
 export function getCachedFormula(tex: string, isDisplayed: boolean): TypesetInline | undefined {
   return formulaCache.get(getCacheKey(tex, isDisplayed));
 }
@@ -30,18 +47,9 @@ export async function typesetFormula(
   isDisplayed: boolean,
   loadFont: FontLoader,
 ): Promise<TypesetInline> {
-  let inline = getCachedFormula(tex, isDisplayed);
-  if (inline) return inline;
-
-  const { convertTex } = await import('./texEngine');
-  const textFont = NON_ASCII.test(tex) ? await loadTextFont(loadFont) : null;
-  try {
-    inline = { kind: 'formula', label: texToText(tex), ...convertTex(tex, isDisplayed, textFont) };
-  } catch (error) {
-    const formulaError = error instanceof Error ? error.message : String(error);
-    inline = { kind: 'text', text: tex.replace(/\s+/g, ' '), isCode: true, formulaError };
-  }
-
+  const cached = getCachedFormula(tex, isDisplayed);
+  if (cached) return cached;
+  const inline = await convertFormula(tex, isDisplayed, loadFont);
   if (formulaCache.size >= MAX_CACHED_FORMULAS) formulaCache.clear();
   formulaCache.set(getCacheKey(tex, isDisplayed), inline);
   return inline;

@@ -54,7 +54,7 @@ export async function typesetRichText(
   return resolveAll().text;
 }
 
-/** `loadFont` is called only for a formula with characters outside ASCII. */
+/** `loadFont` is called only for a formula with a character that the TeX fonts lack. */
 export function typesetMarkup(markup: string, loadFont: FontLoader): Promise<TypesetText> {
   return typesetRichText(parseMarkup(markup), loadFont);
 }

@@ -2,7 +2,8 @@ import { FULL_CREDIT, type SourceAnswer } from '../sourceEntry';
 import { type GiftText, sliceGiftText } from './giftText';
 
 const MARKER_AT_LINE_START = /^[ \t]*=|~=?/gm;
-const MARKER_BEFORE_TEXT = /(?:^|\s)=(?=\S)|~=?/g;
+const MARKER_AFTER_SPACE = /(?:^|\s)=(?=\S)|~=?/g;
+const MARKER_BEFORE_TEXT = /=(?=\S)|~=?/g;
 const ANY_MARKER = /~=?|=/g;
 const MARKER_AND_WEIGHT = /^\s*(~?=|~)\s*(?:%(-?\d+(?:[.,]\d+)?)%)?/;
 
@@ -21,6 +22,11 @@ function splitAtMarkers(body: GiftText, markerPattern: RegExp): SourceAnswer[] {
   return starts.map((start, index) => readAnswer(sliceGiftText(body, start, starts.at(index + 1))));
 }
 
+function chooseInlineMarker({ syntax }: GiftText): RegExp {
+  if (/^\s*[=~]\s/.test(syntax)) return ANY_MARKER;
+  return /\S\s+~/.test(syntax) ? MARKER_AFTER_SPACE : MARKER_BEFORE_TEXT;
+}
+
 /**
  * Splits the text between the braces. Authors rarely escape "=" in an answer such as "y = 2x", so
  * it is a marker only where their layout puts markers, unless that leaves no key.
@@ -30,6 +36,6 @@ export function splitGiftAnswers(body: GiftText): SourceAnswer[] {
   const withoutFeedback = body.syntax.replace(/#.*/g, feedback => '#'.repeat(feedback.length));
   const answers = hasAnswerPerLine
     ? splitAtMarkers({ ...body, syntax: withoutFeedback }, MARKER_AT_LINE_START)
-    : splitAtMarkers(body, /^\s*[=~]\s/.test(body.syntax) ? ANY_MARKER : MARKER_BEFORE_TEXT);
+    : splitAtMarkers(body, chooseInlineMarker(body));
   return answers.some(answer => answer.credit > 0) ? answers : splitAtMarkers(body, ANY_MARKER);
 }

@@ -6,6 +6,7 @@ import {
   attachPicture,
   createTextAttachments,
   FULL_CREDIT,
+  type SkipReason,
   type SourceAnswer,
   type SourceEntry,
   type TextAttachments,
@@ -101,18 +102,17 @@ function readTags(question: TreeElement) {
   };
 }
 
+/** Identifies the question by its name, because the text of a plug-in's question is often code. */
+export function skipMoodleQuestion(question: TreeElement, reason: SkipReason): SourceEntry {
+  const attachments = createTextAttachments();
+  const name = readMarkup(findChildElement(question, 'name'), attachments);
+  return { kind: 'skipped', reason, stem: name || readStem(question, attachments) };
+}
+
 export function readMoodleQuestion(question: TreeElement, categoryPath: string[]): SourceEntry {
   const attachments = createTextAttachments();
   const type = QUESTION_TYPES.find(name => MOODLE_TYPE_NAMES[name] === question.attributes.type);
-  if (!type) {
-    // The text of a plug-in's question is often code, so its name identifies it better.
-    const name = readMarkup(findChildElement(question, 'name'), attachments);
-    return {
-      kind: 'skipped',
-      reason: 'unsupportedType',
-      stem: name || readStem(question, attachments),
-    };
-  }
+  if (!type) return skipMoodleQuestion(question, 'unsupportedType');
   const stem = readStem(question, attachments);
   if (type === 'mc' && isSwitchedOff(question, 'single')) {
     return { kind: 'skipped', reason: 'multipleAnswers', stem };

@@ -15,7 +15,10 @@ export type TreeNode = TreeElement | string;
  * Builds a tree from XML or HTML that is written to `parser` in chunks. It expands no custom
  * entity, and throws as soon as the nesting exceeds MAX_NESTING_DEPTH.
  */
-export function createTreeParser(xmlMode: boolean, onClose?: (element: TreeElement) => void) {
+export function createTreeParser(
+  xmlMode: boolean,
+  onClose?: (element: TreeElement, lacksEndTag: boolean) => void,
+) {
   const root: TreeElement = { name: '', attributes: {}, children: [] };
   const openElements = [root];
   const parser = new Parser(
@@ -27,9 +30,9 @@ export function createTreeParser(xmlMode: boolean, onClose?: (element: TreeEleme
         openElements.push(element);
       },
       ontext: text => void openElements[openElements.length - 1].children.push(text),
-      onclosetag() {
+      onclosetag(_, isImplied) {
         const element = openElements.length > 1 && openElements.pop();
-        if (element) onClose?.(element);
+        if (element) onClose?.(element, isImplied && element.children.length > 0);
       },
     },
     { xmlMode },

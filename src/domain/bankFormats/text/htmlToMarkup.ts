@@ -10,7 +10,10 @@ import {
   parseHtml,
 } from './htmlElements';
 import { mathmlToTex } from './mathmlToTex';
+import { tableToTex } from './tableToTex';
 import { PICTURE_CHARACTER, runsToMarkup, type TextRun } from './runsToMarkup';
+
+const MEDIA_LINK = /^@@PLUGINFILE@@|\.(mp[34]|ogg|wav|webm|png|jpe?g|gif|pdf)$/i;
 
 /** Base64 content by file name. */
 export type EmbeddedFiles = ReadonlyMap<string, string>;
@@ -49,7 +52,11 @@ export function attachImage(
   return attachPicture(attachments, picture, base64 ? alt : alt || name);
 }
 
-export function htmlToMarkup(html: string, attachments: TextAttachments, files?: EmbeddedFiles) {
+function convertElement(
+  root: TreeElement,
+  attachments: TextAttachments,
+  files?: EmbeddedFiles,
+): string {
   const runs: TextRun[] = [];
   let listMarker = '';
   const getLastCharacter = () => runs.at(-1)?.text.slice(-1) ?? '\n';
@@ -99,6 +106,7 @@ export function htmlToMarkup(html: string, attachments: TextAttachments, files?:
     const { name, attributes } = element;
     const style = getElementStyle(element, outer.style);
     const isBlock = BLOCK_ELEMENTS.has(name);
+    if (MEDIA_LINK.test(attributes.href ?? '')) attachments.warnings.add('missingMedia');
     if (isBlock) endLine(outer);
     visitChildren(element, {
       ...outer,
@@ -110,10 +118,17 @@ export function htmlToMarkup(html: string, attachments: TextAttachments, files?:
     if (isBlock) endLine(outer);
   }
 
+  function addTable(table: TreeElement, scope: Scope): void {
+    const tex = tableToTex(table, cell => convertElement(cell, attachments, files));
+    if (tex === null) visitContainer(table, scope);
+    else runs.push({ text: `\\[${tex}\\]` });
+  }
+
   function visitNode(node: TreeNode, scope: Scope): void {
     if (typeof node === 'string') addText(node, scope);
     else if (node.name === 'br') runs.push({ text: scope.isInCell ? ' ' : '\n' });
     else if (node.name === 'math') addMath(node);
+    else if (node.name === 'table') addTable(node, scope);
     else if (node.name === 'img') {
       const picture = attachImage(node.attributes, attachments, files);
       runs.push({ text: PICTURE_CHARACTER, picture });
@@ -121,6 +136,10 @@ export function htmlToMarkup(html: string, attachments: TextAttachments, files?:
     else if (!HIDDEN_ELEMENTS.has(node.name)) visitContainer(node, scope);
   }
 
-  visitChildren(parseHtml(html), { style: {} });
+  visitContainer(root, { style: {} });
   return runsToMarkup(runs);
+}
+
+export function htmlToMarkup(html: string, attachments: TextAttachments, files?: EmbeddedFiles) {
+  return convertElement(parseHtml(html), attachments, files);
 }

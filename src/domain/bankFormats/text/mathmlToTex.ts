@@ -9,7 +9,7 @@ const ACCENT_COMMANDS = new Map([
 ]);
 const GROUPING_ELEMENT = /^(math|mrow|mstyle|mpadded|mtd)$/;
 
-function escapeTex(text: string): string {
+export function escapeTex(text: string): string {
   return text.replace(/[\\{}$%&#_]/g, character =>
     character === '\\' ? '\\backslash ' : `\\${character}`,
   );
