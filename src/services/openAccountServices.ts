@@ -1,5 +1,6 @@
 import type { Account } from '../contract/auth';
 import { systemClock } from '../domain/common/time';
+import { startClassroomUpkeep } from './classroom/startClassroomUpkeep';
 import type { DeviceServices } from './createDeviceServices';
 import { refreshPlan } from './plan/purchases';
 import { type DeviceSettingsService, loadDeviceSettings } from './settings/loadDeviceSettings';
@@ -54,6 +55,7 @@ async function startAccountServices(
   const onError = (error: unknown) => crashReporter?.reportError(error);
 
   const stopFunctions = [
+    startClassroomUpkeep({ workspace, session, platform }),
     sync.stop,
     appLock.stop,
     startPlanRefresh(services),

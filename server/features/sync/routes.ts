@@ -6,7 +6,10 @@ import type { TokenClaims } from '../../tokenSigner';
 import { pullBlobs, pushBlobs, pushChunk } from './actions';
 import type { LockedWorkspace, SyncStore } from './store';
 
-export function createSyncRoutes(context: ServerContext, store: SyncStore): Route[] {
+export function createSyncRoutes(
+  context: Pick<ServerContext, 'syncQuotaBytes'>,
+  store: SyncStore,
+): Route[] {
   const quotaBytes = context.syncQuotaBytes ?? DEFAULT_SYNC_QUOTA_BYTES;
 
   /** The account comes from the token alone, so no input can reach another account's data. */

@@ -11,6 +11,7 @@ export const FREE_PLAN: Plan = { tier: 'free', expiresAt: null };
 export const FREE_LIMITS = { courses: 2, questions: 300, monthlySheets: 100 } as const;
 
 export type LimitedResource = keyof typeof FREE_LIMITS;
+export const LIMITED_RESOURCES = Object.keys(FREE_LIMITS) as LimitedResource[];
 
 export function isProActive(plan: Plan, now: number): boolean {
   return plan.tier === 'pro' && (plan.expiresAt === null || plan.expiresAt > now);

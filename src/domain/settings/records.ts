@@ -1,6 +1,9 @@
 import type { WorkspaceRecord } from '../workspace/record';
 
-export type PaperSize = 'a4' | 'letter';
+export const PAPER_SIZES = ['a4', 'letter'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
+
+export const MAX_INSTITUTION_LENGTH = 120;
 
 /** Settings that follow the workspace to other devices. */
 export interface PrintSettings {

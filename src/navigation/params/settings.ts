@@ -1,3 +1,4 @@
 export type SettingsParams = {
   Plan: undefined;
+  Privacy: undefined;
 };

@@ -1,5 +1,6 @@
 export type SyncParams = {
   Sync: undefined;
+  ConflictLog: undefined;
   Backup: undefined;
   RestoreWorkspace: undefined;
 };

@@ -67,9 +67,10 @@ export function restoreConflict(replica: Replica, group: ConflictGroup): Promise
   });
 }
 
-/** Keeps what is current, and deletes the discarded side of `group` for good. */
-export function dismissConflict(replica: Replica, group: ConflictGroup): Promise<void> {
+/** Keeps what is current, and deletes the discarded side of each of `groups` for good. */
+export function dismissConflicts(replica: Replica, groups: ConflictGroup[]): Promise<void> {
   return replica.runWrite(transaction => {
-    for (const entry of group.entries) transaction.deleteRecord('syncConflict', entry.id);
+    const entries = groups.flatMap(group => group.entries);
+    for (const { id } of entries) transaction.deleteRecord('syncConflict', id);
   });
 }

@@ -7,7 +7,7 @@ import { UserFacingError } from '../userFacingError';
 import { buildLocalStateStatements } from '../workspace/localState';
 import type { Replica } from '../workspace/openReplica';
 import { PURGE_STATEMENTS } from '../workspace/transaction';
-import { createBlobCodec } from './blobCodec';
+import { type BlobCodec, createBlobCodec } from './blobCodec';
 import type { ShouldPause } from './fileTransfers';
 import { KEY_BYTE_COUNT, unwrapSyncKey, wrapSyncKey } from './keys';
 import { resetSyncProgress } from './pullRecords';
@@ -33,10 +33,12 @@ interface RoundControls {
 /** Links a replica to the account's workspace on the server, and syncs it when asked. */
 export function createSyncClient({ replica, platform, callEndpoint, createId }: SyncClientOptions) {
   const { cipher } = platform;
+  let codec: BlobCodec | null = null;
 
   async function tryLink(remote: WrappedSyncKey, recoveryCode: string): Promise<boolean> {
     const syncLink = await unwrapSyncKey(cipher, remote, recoveryCode);
     if (!syncLink) return false;
+    codec = null;
     await setCurrentRecoveryCode(replica, recoveryCode);
     await resetSyncProgress(replica, { syncLink, lastSyncedAt: null, isRemovedFromServer: null });
     return true;
@@ -85,7 +87,7 @@ export function createSyncClient({ replica, platform, callEndpoint, createId }: 
   }: RoundControls = {}) {
     const link = await replica.readState('syncLink');
     if (!link) return { unreadableFileCount: 0 };
-    const codec = await createBlobCodec(cipher, link);
+    codec ??= await createBlobCodec(cipher, link);
     const connection = { replica, workspaceId: link.workspaceId, codec, callEndpoint, onProgress };
     try {
       await syncRecords(connection);

@@ -6,8 +6,8 @@ type Counts = Pick<SyncProgress, 'queuedRecordCount' | 'pendingDownloadCount'>;
 export async function readSyncProgress(replica: Replica): Promise<SyncProgress> {
   const [counts] = await replica.queryRows<Counts>(
     `SELECT (SELECT count(*) FROM records WHERE is_queued) AS queuedRecordCount,
-            (SELECT count(DISTINCT id) FROM retained_files
-             WHERE id NOT IN (SELECT id FROM file_contents)) AS pendingDownloadCount`,
+            (SELECT count(*) FROM records WHERE kind = 'file' AND state = 'live'
+               AND id NOT IN (SELECT id FROM file_contents)) AS pendingDownloadCount`,
   );
   return {
     ...counts,

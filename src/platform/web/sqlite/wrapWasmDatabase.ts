@@ -1,27 +1,49 @@
 import type { Database, PreparedStatement } from '@evolu/sqlite-wasm';
-import type { SqlDatabase, SqlStatement, SqlValue } from '../../types/storage';
+import type { SqlDatabase, SqlValue } from '../../types/storage';
 
-function runStatements(database: Database, statements: SqlStatement[]): void {
-  const preparedBySql = new Map<string, PreparedStatement>();
-  try {
-    for (const { sql, parameters } of statements) {
-      const prepared = preparedBySql.get(sql) ?? database.prepare(sql);
-      preparedBySql.set(sql, prepared);
-      if (parameters?.length) prepared.bind(parameters);
-      prepared.stepReset();
-    }
-  } finally {
-    preparedBySql.forEach(prepared => prepared.finalize());
-  }
+interface CachedStatement {
+  statement: PreparedStatement;
+  columnNames: string[];
 }
 
 export function wrapWasmDatabase(database: Database): SqlDatabase {
+  // Values are always bound, so the number of distinct statements is small. Closing finalizes them.
+  const statementsBySql = new Map<string, CachedStatement>();
+
+  function prepareStatement(sql: string): CachedStatement {
+    const statement = database.prepare(sql);
+    const cached = {
+      statement,
+      columnNames: statement.columnCount ? statement.getColumnNames() : [],
+    };
+    statementsBySql.set(sql, cached);
+    return cached;
+  }
+
+  function runStatement<Row>(sql: string, parameters?: SqlValue[]): Row[] {
+    const { statement, columnNames } = statementsBySql.get(sql) ?? prepareStatement(sql);
+    try {
+      if (parameters?.length) statement.bind(parameters);
+      const rows: Row[] = [];
+      while (statement.step()) {
+        const entries = columnNames.map((name, index) => [name, statement.get(index)]);
+        rows.push(Object.fromEntries(entries));
+      }
+      statement.reset(true);
+      return rows;
+    } catch (error) {
+      statementsBySql.delete(sql);
+      statement.finalize();
+      throw error;
+    }
+  }
+
   return {
-    async queryRows<Row>(sql: string, parameters?: SqlValue[]) {
-      return database.selectObjects(sql, parameters?.length ? parameters : undefined) as Row[];
-    },
+    queryRows: async (sql, parameters) => runStatement(sql, parameters),
     async executeBatch(statements) {
-      database.transaction(() => runStatements(database, statements));
+      database.transaction(() => {
+        for (const { sql, parameters } of statements) runStatement(sql, parameters);
+      });
     },
     close: async () => database.close(),
   };

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import LogIn from 'lucide-react-native/icons/log-in';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { Tone } from '../../components/Tag';
+import { type SyncPhase, useSyncStatus } from '../../hooks/queries/sync';
+import { useLocale } from '../../hooks/useLocale';
+import { formatDayAndTime } from '../../i18n/formatDates';
+
+const PHASE_STYLES: Record<SyncPhase, { icon: LucideIcon; tone: Tone }> = {
+  off: { icon: RefreshCw, tone: 'neutral' },
+  offline: { icon: WifiOff, tone: 'caution' },
+  signInNeeded: { icon: LogIn, tone: 'caution' },
+  failed: { icon: TriangleAlert, tone: 'bad' },
+  syncing: { icon: RefreshCw, tone: 'gold' },
+  waiting: { icon: Clock, tone: 'caution' },
+  upToDate: { icon: Check, tone: 'good' },
+};
+
+/** The state of sync in words. `detail` is the one fact that matters most. */
+export function useSyncSummary() {
+  const { t, language } = useLocale();
+  const { phase, waitingCount, lastSyncedAt } = useSyncStatus();
+  const waiting = t('sync.waiting', { count: waitingCount });
+  const lastSync =
+    lastSyncedAt === null
+      ? t('sync.neverSynced')
+      : t('sync.lastSynced', { time: formatDayAndTime(lastSyncedAt, language) });
+  const detailWhileOn = waitingCount > 0 ? waiting : lastSync;
+  return {
+    ...PHASE_STYLES[phase],
+    title: t(`sync.phases.${phase}`),
+    waiting: waitingCount > 0 ? waiting : t('sync.nothingWaiting'),
+    lastSync,
+    detail: phase === 'off' ? t('sync.offDetail') : detailWhileOn,
+  };
+}
