@@ -33,7 +33,7 @@ function formatKey(entry: AnswerKeyEntry, t: Locale['t']): string {
  * Its texts are memoized, because the reports of a class describe tens of thousands of answers.
  */
 export function createAnswerDescriber({ t, language }: Locale) {
-  const getStatusText = memoize((status: AnswerStatus) => t(`analysis.answers.statuses.${status}`));
+  const getStatusText = memoize((status: AnswerStatus) => t(`grading.status.${status}`));
   const getPointsText = memoize((points: Points) => formatPoints(points, language));
   const getKeyText = memoize((entry: AnswerKeyEntry) => formatKey(entry, t));
   const getLabels = memoize((entry: AnswerKeyEntry) => getBubbleLabels(entry.item, t));

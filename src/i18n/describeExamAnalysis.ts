@@ -35,7 +35,7 @@ export function getVersionLabel(
   const { generationNumber } = version.booklets[0];
   return versions.every(other => other.booklets[0].generationNumber === generationNumber)
     ? booklets
-    : `${t('analysis.generation', { number: generationNumber })} · ${booklets}`;
+    : `${t('grading.version', { number: generationNumber })} · ${booklets}`;
 }
 
 export function listHeadlineFigures(analysis: ExamAnalysis, { t, language }: Locale): Figure[] {

@@ -56,7 +56,7 @@ function listResponses(entry: AnswerKeyEntry, all: AnswerTally, locale: Locale):
   const nonAnswers = (['blank', 'double'] as const)
     .filter(status => status === 'blank' || all.statusCounts[status] > 0)
     .map((status): Response => ({
-      label: t(`analysis.answers.statuses.${status}`),
+      label: t(`grading.status.${status}`),
       markup: '',
       isKey: false,
       getCount: tally => tally.statusCounts[status],

@@ -7,7 +7,7 @@ import { type Figure, formatRatio, type Locale } from './describeItemAnalysis';
 import { formatPercent } from './formatNumbers';
 
 export function getStudentName({ student, studentNumber }: StudentIdentity, { t }: Locale): string {
-  return student?.name ?? (studentNumber || t('analysis.noNumber'));
+  return student?.name ?? (studentNumber || t('grading.noNumber'));
 }
 
 /** The score as a percentage, or the word for why there is none. */
@@ -21,7 +21,7 @@ export function formatStanding(standing: Standing, { t, language }: Locale): str
 export function describeStatus(standing: Standing, { t }: Locale): string {
   if (standing.status !== 'incomplete') return t(`analysis.standings.${standing.status}`);
   const { incompleteReasons } = standing.score;
-  return incompleteReasons.map(reason => t(`analysis.incompleteReasons.${reason}`)).join(', ');
+  return incompleteReasons.map(reason => t(`grading.reasons.${reason}`)).join(', ');
 }
 
 export function describeConcerns({ concerns }: StudentProgress, { t }: Locale): string {

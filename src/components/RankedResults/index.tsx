@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useMemo, useState } from 'react';
 import { isFullScore } from '../../domain/analysis/ranking';
-import { foldText } from '../../domain/common/text';
+import { createRosterSearch } from '../../domain/course/roster';
 import { useLocale } from '../../hooks/useLocale';
 import { EmptyState } from '../EmptyState';
 import { FullScoreCard } from '../FullScoreCard';
@@ -43,11 +43,11 @@ export function RankedResults({
   const { t } = useLocale();
   const [searchText, setSearchText] = useState('');
   const fullScorers = useMemo(() => entries.filter(isFullScore), [entries]);
-  const matches = useMemo(() => {
-    const query = foldText(searchText.trim());
-    if (query === '') return entries;
-    return entries.filter(entry => foldText(`${entry.name} ${entry.detail ?? ''}`).includes(query));
-  }, [entries, searchText]);
+  const searchEntries = useMemo(
+    () => createRosterSearch(entries.map(entry => ({ ...entry, number: entry.detail ?? '' }))),
+    [entries],
+  );
+  const matches = searchEntries(searchText);
 
   const tiles = <ResultTiles {...tileProps} participantCount={participantCount} />;
   const areTilesFirst = fullScorers.length > MAX_SCORERS_ABOVE_TILES;

@@ -15,7 +15,7 @@ export function StudentTags({ progress: { concerns, isOnRoster }, hasRoster }: S
   if (concerns.length === 0 && !isUnlisted) return null;
   return (
     <View className="mt-1 flex-row flex-wrap gap-1.5">
-      {isUnlisted && <Tag label={t('analysis.student.notOnRoster')} />}
+      {isUnlisted && <Tag label={t('grading.notOnRoster')} />}
       {concerns.map(concern => (
         <Tag key={concern} tone="caution" label={t(`analysis.concerns.${concern}`)} />
       ))}

@@ -49,7 +49,7 @@ describe('the grade CSV', () => {
     input.results[1].answers[1] = { kind: 'missing' };
     expect(exportGrades(input)).toMatchObject([
       { Status: 'Graded', Score: '0', Q1: '0' },
-      { Status: 'Missing a page', Score: '', Q1: '' },
+      { Status: 'Page missing', Score: '', Q1: '' },
       { Status: 'Absent', Score: '', Q1: '' },
     ]);
   });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { GroupedRow } from '../../../components/GroupedRow';
 import { Histogram } from '../../../components/Histogram';
@@ -8,7 +8,8 @@ import { ResponsiveGrid } from '../../../components/ResponsiveGrid';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { ClassReport } from '../../../domain/analysis/classReport';
-import { foldText } from '../../../domain/common/text';
+import type { StudentProgress } from '../../../domain/analysis/studentProgress';
+import { createRosterSearch } from '../../../domain/course/roster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
 import { listClassFigures } from '../../../i18n/describeStudentProgress';
@@ -19,6 +20,10 @@ import { ProgressRow } from './ProgressRow';
 
 const STUDENT_FILTERS = ['allStudents', 'fallingBehind'] as const;
 
+function toSearchEntry(progress: StudentProgress) {
+  return { ...progress, number: progress.studentNumber, name: progress.student?.name ?? '' };
+}
+
 export function ClassReportList({ report }: { report: ClassReport }) {
   const locale = useLocale();
   const { t } = locale;
@@ -27,10 +32,11 @@ export function ClassReportList({ report }: { report: ClassReport }) {
   const [searchText, setSearchText] = useState('');
   const showsEveryone = filter === 'allStudents';
   const candidates = showsEveryone ? report.students : report.fallingBehind;
-  const query = foldText(searchText.trim());
-  const students = candidates.filter(({ student, studentNumber }) =>
-    foldText(`${student?.name ?? ''} ${studentNumber}`).includes(query),
+  const searchStudents = useMemo(
+    () => createRosterSearch(candidates.map(toSearchEntry)),
+    [candidates],
   );
+  const students = searchStudents(searchText);
 
   return (
     <PageList
@@ -86,7 +92,10 @@ export function ClassReportList({ report }: { report: ClassReport }) {
         !showsEveryone && candidates.length === 0 ? (
           <Notice tone="good" message={t('analysis.class.nobodyBehind')} />
         ) : (
-          <Notice tone="surface" message={t(query ? 'common.noMatches' : 'analysis.empty.title')} />
+          <Notice
+            tone="surface"
+            message={t(searchText ? 'common.noMatches' : 'analysis.empty.title')}
+          />
         )
       }
     />

@@ -17,7 +17,7 @@ export function QuestionCard({
   const { t } = locale;
   const { item } = detailsProps;
   const { stem } = item.entry.item;
-  const title = t('analysis.question', { number: item.questionNumber });
+  const title = t('grading.question', { number: item.questionNumber });
   return (
     <Card isPadded={false} role="group" aria-label={title}>
       <Disclosure isExpanded={isExpanded} onToggle={onToggle} className="py-3 pl-4 pr-3">

@@ -1,6 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { DetailPage } from '../../../components/DetailPage';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupedRow } from '../../../components/GroupedRow';
@@ -9,19 +7,18 @@ import { Notice } from '../../../components/Notice';
 import { PageList } from '../../../components/PageList';
 import { QueryView } from '../../../components/QueryView';
 import type { ExamRanking } from '../../../domain/analysis/rankExam';
-import { countPendingWork } from '../../../domain/grading/countPendingWork';
 import { useExamReport } from '../../../hooks/queries/analysis';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
 import { describeStatus, getStudentName } from '../../../i18n/describeStudentProgress';
 import type { ScreenProps } from '../../../navigation/params';
+import { PendingWorkRows } from '../../grading/PendingWorkRows';
 
 function UncountedList({ ranking: { unranked, gradedExam } }: { ranking: ExamRanking }) {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useAppNavigation();
   const examId = gradedExam.exam.id;
-  const { unreviewedSheetCount, unmarkedAnswerCount } = countPendingWork(gradedExam.gradedResults);
   return (
     <PageList
       items={unranked}
@@ -30,20 +27,7 @@ function UncountedList({ ranking: { unranked, gradedExam } }: { ranking: ExamRan
       header={
         <>
           {unranked.length > 0 && <Notice tone="surface" message={t('analysis.leftOut.message')} />}
-          {unreviewedSheetCount > 0 && (
-            <ListRow
-              icon={Flag}
-              title={t('courses.pending.sheets', { count: unreviewedSheetCount })}
-              onPress={() => navigation.navigate('ReviewQueue', { examId })}
-            />
-          )}
-          {unmarkedAnswerCount > 0 && (
-            <ListRow
-              icon={PenLine}
-              title={t('courses.pending.writtenAnswers', { count: unmarkedAnswerCount })}
-              onPress={() => navigation.navigate('WrittenMarking', { examId })}
-            />
-          )}
+          <PendingWorkRows gradedExam={gradedExam} />
         </>
       }
       renderItem={(standing, index) => (

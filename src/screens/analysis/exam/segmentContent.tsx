@@ -12,6 +12,7 @@ import type { VersionAnalysis } from '../../../domain/analysis/analyzeVersions';
 import { hasSuspectedKey, isWeakItem, sortByUrgency } from '../../../domain/analysis/itemFlags';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
+import { useOpenCourseTab } from '../../../hooks/useOpenCourseTab';
 import type { ExamReport } from '../../../services/analysis/examReport';
 import { AttainmentRow } from '../../accreditation/AttainmentRow';
 import { QuestionCard } from './QuestionCard';
@@ -115,6 +116,7 @@ export function useStudentsContent(report: ExamReport): SegmentContent {
 export function useOutcomesContent({ attainments, course }: ExamReport): SegmentContent {
   const { t } = useLocale();
   const navigation = useAppNavigation();
+  const openCourseTab = useOpenCourseTab();
   const rowKeys = attainments.map(attainment => attainment.outcome.id);
   return {
     header: attainments.length > 0 && (
@@ -141,7 +143,12 @@ export function useOutcomesContent({ attainments, course }: ExamReport): Segment
         icon={Target}
         title={t('analysis.outcomes.emptyTitle')}
         message={t('analysis.outcomes.emptyMessage')}
-      />
+      >
+        <Button
+          label={t('analysis.outcomes.openReports')}
+          onPress={() => openCourseTab('Reports', course.id)}
+        />
+      </EmptyState>
     ),
   };
 }

@@ -24,7 +24,7 @@ function AnswerRow({ answer }: { answer: AnswerDescription }) {
     <View accessible className="gap-1 px-4 py-3">
       <View className="flex-row items-center gap-2">
         <AppText variant="bodyStrong" className="flex-1">
-          {t('analysis.question', { number: questionNumber })}
+          {t('grading.question', { number: questionNumber })}
         </AppText>
         <Tag label={statusText} tone={tone} />
         <AppText variant="smallStrong">{pointsText}</AppText>
@@ -45,7 +45,7 @@ function SheetNotes({ standing }: { standing: RankedStanding | IncompleteStandin
   const notes = [
     result.booklet && t('analysis.numberedAs', { letter: result.booklet }),
     score.penaltyPoints > 0 &&
-      t('analysis.answers.penalty', { points: formatPoints(score.penaltyPoints, language) }),
+      t('grading.penaltyNote', { points: formatPoints(score.penaltyPoints, language) }),
   ];
   return (
     <>

@@ -101,7 +101,7 @@ function createAnswerSectionBuilder(locale: Locale) {
     const blocks = buildTableSection(`${exam.name} · ${booklet}`, columns, rows);
     if (score.penaltyPoints === 0) return blocks;
     const points = formatPoints(score.penaltyPoints, language);
-    return blocks.concat({ kind: 'paragraph', text: t('analysis.answers.penalty', { points }) });
+    return blocks.concat({ kind: 'paragraph', text: t('grading.penaltyNote', { points }) });
   };
 }
 

@@ -48,7 +48,7 @@ function buildWeakItemBlocks(item: ItemAnalysis, locale: Locale): ReportBlock[] 
   const { questionNumber, entry, statistics, flags } = item;
   if (!statistics) return [];
   const { t } = locale;
-  const title = t('analysis.question', { number: questionNumber });
+  const title = t('grading.question', { number: questionNumber });
   const bars = listDistributionRows(entry, statistics, locale).map(row => ({
     label: [row.label, toPlainText(row.markup)].filter(Boolean).join(': '),
     ratio: row.ratio,
