@@ -1,5 +1,10 @@
 import { DAY_MS, toIsoDate } from '../../src/domain/common/time';
-import { ANY_QUESTION, EMPTY_BLUEPRINT, suggestRules } from '../../src/domain/exam/blueprint';
+import {
+  ANY_QUESTION,
+  EMPTY_BLUEPRINT,
+  excludeExams,
+  suggestRules,
+} from '../../src/domain/exam/blueprint';
 import { type Blueprint, DEFAULT_PAPER_SETTINGS } from '../../src/domain/exam/records';
 import { scalePoints, STANDARD_TOTAL_POINTS } from '../../src/domain/exam/scalePoints';
 import { selectQuestions } from '../../src/domain/exam/selectQuestions';
@@ -24,12 +29,16 @@ function buildExamInput({ course }: DemoContext, exam: DemoExam) {
   };
 }
 
-async function generateDemoExam(context: DemoContext, exam: DemoExam, durationMinutes: number) {
-  const { workspace, course, random } = context;
-  const input = buildExamInput(context, exam);
+async function loadDemoPool({ workspace, course }: DemoContext) {
   const pool = await loadQuestionPool(workspace, course.id);
   if (!pool) throw new Error(`Missing demo course ${course.id}`);
-  const selection = selectQuestions(pool, input.blueprint, random);
+  return pool;
+}
+
+async function generateDemoExam(context: DemoContext, exam: DemoExam, durationMinutes: number) {
+  const { workspace, random } = context;
+  const input = buildExamInput(context, exam);
+  const selection = selectQuestions(await loadDemoPool(context), input.blueprint, random);
   if (!selection.ok) throw new Error(`Cannot generate ${exam.name}: ${JSON.stringify(selection)}`);
   const examId = await generateExam(workspace, { ...input, questions: selection.value }, random);
   await savePaperSettings(workspace, {
@@ -75,14 +84,10 @@ async function seedMidterm(context: DemoContext): Promise<string> {
 }
 
 export const seedExams: DemoStep = async context => {
-  const { workspace, course, random } = context;
-  const questions = await workspace.listRecords('question', { courseId: course.id });
-
   await seedQuiz(context);
-  const blueprint = {
-    rules: suggestRules(questions),
-    avoidedExamIds: [await seedMidterm(context)],
-  };
+  const avoidedExamIds = [await seedMidterm(context)];
+  const { questions } = excludeExams(await loadDemoPool(context), avoidedExamIds);
+  const blueprint = { rules: suggestRules(questions), avoidedExamIds };
   const finalExam = { name: 'Final', termDay: 101, bookletCount: 4, blueprint };
-  await saveExam(workspace, buildExamInput(context, finalExam), random);
+  await saveExam(context.workspace, buildExamInput(context, finalExam), context.random);
 };

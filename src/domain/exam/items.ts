@@ -30,6 +30,10 @@ export function reuseItemIds(
   }));
 }
 
+export function listQuestionIds(items: readonly ExamItem[]): string[] {
+  return items.flatMap(item => item.questionId ?? []);
+}
+
 export function sumPoints(items: readonly { points: Points }[]): Points {
   return sumBy(items, item => item.points);
 }

@@ -65,6 +65,12 @@ function GeneratedExam({ gradedExam, currentGeneration, requestedSegment }: Gene
   const defaultSegment = results.length > 0 ? 'results' : 'paper';
   const segment = EXAM_SEGMENTS.find(name => name === requestedSegment) ?? defaultSegment;
 
+  function openScanner() {
+    // Clearing the segment makes the results show on return, if there are any by then.
+    navigation.setParams({ segment: undefined });
+    navigation.navigate('Scanner', { examId: exam.id });
+  }
+
   const header = (
     <>
       <ExamSummary gradedExam={gradedExam} generation={generation} />
@@ -107,7 +113,7 @@ function GeneratedExam({ gradedExam, currentGeneration, requestedSegment }: Gene
           variant="gold"
           icon={ScanLine}
           label={t('courses.shortcuts.scanSheets')}
-          onPress={() => navigation.navigate('Scanner', { examId: exam.id })}
+          onPress={openScanner}
         />
       </Dock>
     </>

@@ -3,6 +3,8 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -23,15 +25,23 @@ function ExamRow({ gradedExam }: { gradedExam: GradedExam }) {
   const navigation = useAppNavigation();
   const { exam, results } = gradedExam;
   const questionCount = getCurrentGeneration(gradedExam)?.booklets[0].entries.length;
-  const facts = [formatDay(exam.date, language)];
-  if (results.length > 0) facts.push(t('exams.sheetCount', { count: results.length }));
-  else if (questionCount) facts.push(t('questions.count', { count: questionCount }));
   return (
     <ListRow
       icon={STATE_ICONS[getExamState(gradedExam)]}
       title={exam.name}
-      subtitle={facts.join(' · ')}
-      trailing={<ExamStateTag gradedExam={gradedExam} />}
+      subtitle={formatDay(exam.date, language)}
+      trailing={
+        <View className="items-center gap-1">
+          <ExamStateTag gradedExam={gradedExam} />
+          {questionCount !== undefined && (
+            <AppText variant="caption" color="muted">
+              {results.length > 0
+                ? t('exams.sheetCount', { count: results.length })
+                : t('questions.count', { count: questionCount })}
+            </AppText>
+          )}
+        </View>
+      }
       onPress={() => navigation.navigate('Exam', { examId: exam.id })}
     />
   );

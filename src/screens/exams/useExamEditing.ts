@@ -24,7 +24,8 @@ export function useExamEditing(existing: EditableExam | undefined, hasUnsavedCha
 
     showSavedExam(examId: string): void {
       allowLeaving();
-      navigation.popTo('Exam', { examId, segment: 'paper' });
+      // An exam with results would otherwise open on them, although its paper has just changed.
+      navigation.popTo('Exam', existing?.isFrozen ? { examId, segment: 'paper' } : { examId });
     },
   };
 }

@@ -1,3 +1,4 @@
+import { listQuestionIds } from '../../domain/exam/items';
 import type { Blueprint, Exam, ExamGeneration } from '../../domain/exam/records';
 import type { KeyCorrection } from '../../domain/grading/records';
 import type { Workspace } from '../workspace/createWorkspace';
@@ -22,12 +23,16 @@ export async function loadEditableExam(
 ): Promise<EditableExam | null> {
   const exam = await workspace.getRecord('exam', examId);
   if (!exam) return null;
-  const [pool, blueprint, generation, corrections] = await Promise.all([
+  const [pool, savedBlueprint, generation, corrections] = await Promise.all([
     loadQuestionPool(workspace, exam.courseId),
     loadBlueprint(workspace, examId),
     loadCurrentGeneration(workspace, exam),
     workspace.listRecords('keyCorrection', { examId }),
   ]);
+  // The review may have swapped questions since the blueprint was saved.
+  const blueprint = generation
+    ? { ...savedBlueprint, pickedQuestionIds: listQuestionIds(generation.items) }
+    : savedBlueprint;
   const isFrozen = generation !== null && (await isGenerationFrozen(workspace, generation));
   return pool && { exam, pool, blueprint, generation, corrections, isFrozen };
 }

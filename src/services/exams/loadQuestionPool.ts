@@ -1,6 +1,7 @@
 import type { QuestionBank } from '../../domain/bank/questionBank';
 import { groupBy } from '../../domain/common/collections';
 import type { QuestionPool } from '../../domain/exam/blueprint';
+import { listQuestionIds } from '../../domain/exam/items';
 import type { Exam } from '../../domain/exam/records';
 import { loadQuestionBank } from '../bank/loadQuestionBank';
 import type { Workspace } from '../workspace/createWorkspace';
@@ -21,7 +22,7 @@ export async function loadQuestionPool(
   const questionIdsByExamId = new Map(
     [...groupBy(generations, generation => generation.examId)].map(([examId, examGenerations]) => [
       examId,
-      examGenerations.flatMap(({ items }) => items.flatMap(item => item.questionId ?? [])),
+      examGenerations.flatMap(({ items }) => listQuestionIds(items)),
     ]),
   );
   exams.sort((first, second) => first.date.localeCompare(second.date));

@@ -100,12 +100,25 @@ describe.each([
   });
 });
 
-test('a formula is drawn as outlines, in proportion to its length', async () => {
-  const measureInk = async (termCount: number) =>
-    countDarkPixels(await renderStem(`Add $${'X+'.repeat(termCount)}X$`, { isLargePrint: true }));
+test('a formula that is broken across lines keeps all its ink, fraction bars included', async () => {
+  async function measureInk(termCount: number): Promise<number> {
+    const tex = `${'\\frac{\\qquad}{}+'.repeat(termCount)}x`;
+    const { pixels } = await renderStem(`$$${tex}$$`, { isLargePrint: true });
+    return pixels.reduce((ink, pixel) => ink + 255 - pixel, 0);
+  }
   const baseInk = await measureInk(0);
-  const ratio = ((await measureInk(50)) - baseInk) / ((await measureInk(5)) - baseInk);
-  expect(ratio).toBeCloseTo(10, 0);
+  const unbrokenInk = (await measureInk(5)) - baseInk;
+  const brokenInk = (await measureInk(20)) - baseInk;
+  expect(brokenInk / (4 * unbrokenInk)).toBeCloseTo(1, 1);
+});
+
+test('narrow options that are each taller than a page print every line', async () => {
+  const lines = createRange(320).map(index => `n${index}`);
+  const options = createRange(4).map(index => lines.slice(index * 80, (index + 1) * 80).join('\n'));
+  const pages = await extractPages(
+    buildPaperInput([buildItem('q', { options, keepOptionOrder: true })]),
+  );
+  expect(pages.join(' ').match(/\bn\d+/g)).toEqual(lines);
 });
 
 test('a picture is drawn at its stated size', async () => {

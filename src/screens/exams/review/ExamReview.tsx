@@ -117,7 +117,11 @@ export function ExamReview({ editable, generation }: ExamReviewProps) {
         }
         footer={
           !isKeyOnly(content) && (
-            <AddQuestionsButton courseId={exam.courseId} items={items} onChange={setItems} />
+            <AddQuestionsButton
+              courseId={exam.courseId}
+              linkedItems={linkedItems}
+              onChange={setItems}
+            />
           )
         }
       />

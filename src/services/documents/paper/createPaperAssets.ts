@@ -13,6 +13,9 @@ import type { FontFace, PdfForm, PdfPicture } from '../pdf/types';
 import { COLORS } from './box';
 import { listGlyphs } from './formulaGlyphs';
 
+/** TeX can draw outside a formula's box, as \rlap and \smash do. */
+const CLIP_MARGIN_EM = 20;
+
 export function getSpanFace({ isCode, isBold, isItalic }: TypesetSpan): FontFace {
   if (isCode) return 'mono';
   if (isBold) return isItalic ? 'boldItalic' : 'bold';
@@ -60,7 +63,8 @@ export function createPaperAssets(
     /** The form is in path units, with its origin at the left end of the baseline. */
     createFormulaForm(formula: TypesetFormula): PdfForm {
       const extent =
-        (Math.max(formula.width, formula.height + formula.depth) + 2) * PATH_UNITS_PER_EM;
+        (Math.max(formula.width, formula.height + formula.depth) + CLIP_MARGIN_EM) *
+        PATH_UNITS_PER_EM;
       const bounds = { x: -extent, y: -extent, width: 2 * extent, height: 2 * extent };
       return pdf.createForm(bounds, canvas => {
         for (const { x, y, outline } of listGlyphs(formula)) {

@@ -6,20 +6,33 @@ const MAX_BREAKABLE_HEIGHT_EM = 3.8;
 /** TeX leaves this much white space only around operators and relations. */
 const MIN_BREAK_GAP = 0.3 * PATH_UNITS_PER_EM;
 
+/** A glyph's origin, and the offset from there to the start of its outline. */
+const GLYPH_START = /^(-?\d+) (-?\d+)m(-?\d+) (-?\d+)/;
+
 interface PositionedGlyph {
   x: number;
   y: number;
-  /** Path data relative to (`x`, `y`), equal for equal glyphs. */
+  /** Path data that starts at (`x`, `y`), equal for equal glyphs. */
   outline: string;
+  isOnBaseline: boolean;
 }
 
 export function listGlyphs(formula: TypesetFormula): PositionedGlyph[] {
-  return formula.path.split('M').flatMap(glyphPath => {
-    const outlineIndex = glyphPath.search(/[mlq]/);
-    if (outlineIndex < 0) return [];
-    const [x, y] = glyphPath.slice(0, outlineIndex).split(' ').map(Number);
-    return [{ x, y, outline: glyphPath.slice(outlineIndex) }];
-  });
+  return formula.path
+    .split('M')
+    .slice(1)
+    .map(glyphPath => {
+      const match = GLYPH_START.exec(glyphPath);
+      if (!match) throw new Error(`Glyph path has no initial move in formula ${formula.label}`);
+      const [originX, originY, offsetX, offsetY] = match.slice(1).map(Number);
+      return {
+        x: originX + offsetX,
+        y: originY + offsetY,
+        outline: glyphPath.slice(match[0].length),
+        // A rule, such as a fraction bar, has the formula's own origin wherever it lies.
+        isOnBaseline: originY === 0 && originX !== 0,
+      };
+    });
 }
 
 function measureGlyph(glyph: PositionedGlyph) {
@@ -40,10 +53,10 @@ export function splitFormula(formula: TypesetFormula): TypesetFormula[] {
   const parts = [{ left: 0, path: '' }];
   let right = glyphs[0]?.left ?? 0;
   for (const glyph of glyphs) {
-    const isBreakable = glyph.y === 0 && glyph.left - right >= MIN_BREAK_GAP;
+    const isBreakable = glyph.isOnBaseline && glyph.left - right >= MIN_BREAK_GAP;
     if (isBreakable) parts.push({ left: glyph.left, path: '' });
     const part = parts[parts.length - 1];
-    part.path += `M${glyph.x - part.left} ${glyph.y}${glyph.outline}`;
+    part.path += `M0 0m${glyph.x - part.left} ${glyph.y}${glyph.outline}`;
     right = Math.max(right, glyph.right);
   }
   return parts.map(({ left, path }, index) => {

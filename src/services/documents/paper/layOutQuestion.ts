@@ -43,11 +43,10 @@ function countOptionsPerRow(frame: TextFrame, options: TypesetText[]): number {
 function layOutOptions(
   paper: PaperContext,
   frame: TextFrame,
-  item: ExamItem,
-  options: TypesetText[],
-) {
+  { item, options }: { item: ExamItem; options: TypesetText[] },
+  optionsPerRow = countOptionsPerRow(frame, options),
+): (optionOrder: number[]) => Box[] {
   const { pdf, fontSize } = frame;
-  const optionsPerRow = countOptionsPerRow(frame, options);
   // Two short options read better close together than at opposite ends of the page.
   const cellWidth = frame.width / (item.type === 'tf' ? 3 : optionsPerRow);
   const labelWidth = OPTION_LABEL_WIDTH_EM * fontSize;
@@ -55,6 +54,10 @@ function layOutOptions(
   const optionLines = options.map(option =>
     layOutRichText({ ...frame, width: cellWidth - labelWidth - clearance }, option),
   );
+  // A row of several options cannot break across pages.
+  if (optionsPerRow > 1 && optionLines.some(lines => sumBy(lines, getHeight) > frame.maxHeight)) {
+    return layOutOptions(paper, frame, { item, options }, 1);
+  }
   const letters = getBubbleLabels(item, paper.t);
   const rowGap = createSpacer(OPTION_ROW_GAP_EM * fontSize);
 
@@ -121,7 +124,8 @@ export async function layOutQuestion(
       pointsStyle,
     );
     const stemLines = layOutRichText(frame, stem, points);
-    const arrangeOptions = options.length > 0 ? layOutOptions(paper, frame, item, options) : null;
+    const arrangeOptions =
+      options.length > 0 ? layOutOptions(paper, frame, { item, options }) : null;
     return (questionNumber, optionOrder) => {
       const label = {
         ...createTextBox(pdf, `${questionNumber}.`, numberStyle),

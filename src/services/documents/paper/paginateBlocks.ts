@@ -63,6 +63,9 @@ export function paginateBlocks(
       let columns = createRange(columnCount).map(() => takeColumn(boxes, pageHeight - top));
       if (boxes.length === 0 && columnCount === 2) columns = balanceColumns(columns);
       const height = measureColumns(columns);
+      if (height === 0 && top === 0 && pages.length > 1) {
+        throw new Error(`A line of height ${getHeight(boxes[0])} exceeds pageHeight ${pageHeight}`);
+      }
       if (height > 0) pages[pages.length - 1].push({ top, height, columns });
       top += height;
       if (boxes.length > 0) {

@@ -7,8 +7,8 @@ import type { PaperAssets } from './createPaperAssets';
 import type { TextFrame } from './layOutRichText';
 import type { PaperMetrics } from './paperMetrics';
 
-/** Leaves room for the stem and options on the page of a tall picture. */
-const MAX_PICTURE_PAGE_SHARE = 0.6;
+/** Under a half, so that a line fits a page even with one formula above it and another below. */
+const MAX_GRAPHIC_PAGE_SHARE = 0.48;
 
 export interface PaperInput {
   course: Pick<Course, 'code' | 'name' | 'term'>;
@@ -28,6 +28,6 @@ export interface PaperContext extends PaperInput, DocumentContext {
 }
 
 export function createTextFrame({ pdf, assets, metrics }: PaperContext, width: number): TextFrame {
-  const maxHeight = metrics.pageHeight * MAX_PICTURE_PAGE_SHARE;
+  const maxHeight = metrics.pageHeight * MAX_GRAPHIC_PAGE_SHARE;
   return { pdf, assets, width, maxHeight, fontSize: metrics.fontSize };
 }

@@ -4,7 +4,7 @@ import type { Size } from '../pdf/types';
 export const PAGE_MARGIN = 42;
 export const COLUMN_GAP = 22;
 const LARGE_PRINT_FONT_SIZE = 18;
-const FONT_SIZES_BY_COLUMN_COUNT = { 1: 10, 2: 9.2 };
+const FONT_SIZES_BY_COLUMN_COUNT = { 1: 10, 2: 9.6 };
 
 export type PaperMetrics = ReturnType<typeof getPaperMetrics>;
 

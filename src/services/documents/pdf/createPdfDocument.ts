@@ -96,12 +96,12 @@ export async function createPdfDocument(context: DocumentContext, options: PdfDo
       return { kind: 'picture', name: `X${ref.objectNumber}`, ref, width, height };
     },
 
-    /** Call once, after all drawing. */
-    async save(): Promise<Uint8Array> {
+    /** Call once, after all drawing. `reportProgress` is awaited after each page. */
+    async save(reportProgress?: DocumentContext['reportProgress']): Promise<Uint8Array> {
       const yieldIfDue = createYielder();
-      for (const content of pageContents) {
+      for (const [index, content] of pageContents.entries()) {
         writePage(content);
-        await yieldIfDue();
+        await (reportProgress?.(index + 1, pageContents.length) ?? yieldIfDue());
       }
       return pdf.save({ useObjectStreams: false, objectsPerTick: 500 });
     },
