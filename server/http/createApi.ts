@@ -1,5 +1,7 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { HttpBindings } from '@hono/node-server';
-import { type Context, Hono } from 'hono';
+import { type Context, Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { API_PREFIX, type Endpoint } from '../../src/contract/endpoint';
 import { commonRefusals, type Refusal } from '../../src/contract/refusal';
@@ -9,6 +11,9 @@ import type { TokenClaims, TokenSigner } from '../tokenSigner';
 import { RefusalError, type Route } from './route';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const MIN_COMPRESSED_LENGTH = 8 * 1024;
+
+const compressWithGzip = promisify(gzip);
 
 type ApiEnvironment = { Bindings: Partial<HttpBindings> };
 type RequestContext = Context<ApiEnvironment>;
@@ -17,13 +22,18 @@ function getLanguage(request: RequestContext) {
   return resolveLanguage(request.req.header('Accept-Language'));
 }
 
-function sendJson(request: RequestContext, value: object, status: 200 | Refusal['status']) {
-  const body = JSON.stringify(value);
+/** Compresses with zlib, which costs much less CPU than the web streams of Hono's middleware. */
+async function sendJson(request: RequestContext, value: object, status: 200 | Refusal['status']) {
+  const json = JSON.stringify(value);
+  const isCompressed =
+    json.length >= MIN_COMPRESSED_LENGTH && request.req.header('Accept-Encoding')?.includes('gzip');
+  const body = isCompressed ? new Uint8Array(await compressWithGzip(json)) : json;
   return request.body(body, status, {
     'Cache-Control': 'no-store',
     'Content-Type': 'application/json',
-    // Lets the compression middleware skip small responses.
+    'X-Content-Type-Options': 'nosniff',
     'Content-Length': String(Buffer.byteLength(body)),
+    ...(isCompressed && { 'Content-Encoding': 'gzip' }),
   });
 }
 
@@ -59,15 +69,25 @@ async function parseInput(request: RequestContext, endpoint: Endpoint): Promise<
   return parsed.data;
 }
 
+/** Hono's bodyLimit builds a web stream for each request, which a declared length makes needless. */
+function createBodyLimiter(maxSize: number): MiddlewareHandler {
+  const limitStream = bodyLimit({
+    maxSize,
+    onError: request => sendRefusal(request, commonRefusals.bodyTooLarge),
+  });
+  return (request, next) => {
+    const declaredSize = Number(request.req.header('Content-Length') ?? Infinity);
+    const isWithinLimit = request.req.method === 'GET' || declaredSize <= maxSize;
+    return isWithinLimit ? next() : limitStream(request, next);
+  };
+}
+
 /** Serves `routes` under /api, applying each endpoint's access rule, limits and schemas. */
 export function createApi(routes: readonly Route[], context: ServerContext) {
   const api = new Hono<ApiEnvironment>().basePath(API_PREFIX);
 
   for (const { endpoint, handle } of routes) {
-    const limitBody = bodyLimit({
-      maxSize: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
-      onError: request => sendRefusal(request, commonRefusals.bodyTooLarge),
-    });
+    const limitBody = createBodyLimiter(endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES);
     api.on(endpoint.method, endpoint.path, limitBody, async request => {
       const claims = authenticateRequest(request, endpoint, context.tokenSigner);
       const output = await handle(await parseInput(request, endpoint), {

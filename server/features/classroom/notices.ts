@@ -5,7 +5,7 @@ import type { Database } from '../../database/database';
 
 /** The PostgreSQL channel that carries notices between server processes. */
 export const RELAY_CHANNEL = 'classroom_notices';
-const MIN_NOTICE_INTERVAL_MS = 400;
+const MIN_NOTICE_INTERVAL_MS = 500;
 
 /** Tells the sockets on `channel`, in every server process, that something changed. */
 export type NoticePublisher = (channel: string) => void;

@@ -6,18 +6,13 @@ import type { LiveStore, Participant } from './store';
 
 const UNIQUE_VIOLATION = '23505';
 
-const studentStateRow = rulesRow
-  .extend({
-    hasEnded: z.boolean(),
-    rosterSize: z.number(),
-    responseCount: z.number(),
-    averagePoints: z.number().nullable(),
-  })
-  .loose()
-  .transform(row => ({
-    ...row,
-    participant: row.deviceId === null ? null : participantRow.parse(row),
-  }));
+const studentStateRow = rulesRow.extend({
+  hasEnded: z.boolean(),
+  rosterSize: z.number(),
+  responseCount: z.number(),
+  averagePoints: z.number().nullable(),
+  participant: participantRow.nullable(),
+});
 
 export function listParticipants(db: Queryable, sessionId: string): Promise<Participant[]> {
   return db.queryRows(
@@ -33,13 +28,15 @@ export function createSqlParticipantStore(db: Database) {
     findStudentState: ({ sessionId, deviceId }) =>
       db.queryOptional(
         studentStateRow,
-        `SELECT ${RULES_COLUMNS}, ${PARTICIPANT_COLUMNS}, ended_at IS NOT NULL AS "hasEnded",
-           roster_size AS "rosterSize", response_count AS "responseCount",
-           average_points AS "averagePoints"
+        `SELECT ${RULES_COLUMNS}, ended_at IS NOT NULL AS "hasEnded", roster_size AS "rosterSize",
+           response_count AS "responseCount", average_points AS "averagePoints",
+           to_json(participant) AS participant
          FROM live_activities activity
          JOIN classroom_sessions session ON session.id = $1
-         LEFT JOIN live_participants participant
-           ON participant.session_id = $1 AND device_id = $2
+         LEFT JOIN (
+           SELECT ${PARTICIPANT_COLUMNS} FROM live_participants
+           WHERE session_id = $1 AND device_id = $2
+         ) participant ON true
          WHERE activity.session_id = $1`,
         [sessionId, deviceId],
       ),

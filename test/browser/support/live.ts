@@ -10,8 +10,8 @@ export async function startQuiz(page: Page, visibility: string, stems: string[])
   for (const stem of stems) {
     await clickButton(page, 'Write a question');
     await page.getByRole('radio', { name: 'True/false' }).click();
-    await fillField(page, 'Question', stem);
     await page.getByRole('radio', { name: 'True', exact: true }).click();
+    await fillField(page, 'Question', stem);
     await clickButton(page, 'Done');
   }
   await clickButton(page, 'Start');
@@ -46,4 +46,5 @@ export async function chooseAnswers(student: Page, choices: string[]): Promise<v
 export async function endActivity(page: Page): Promise<void> {
   await clickButton(page, 'End');
   await clickButton(page, 'End and show results');
+  await page.getByRole('tablist', { name: 'Results' }).waitFor();
 }
