@@ -66,6 +66,25 @@ test('a corrected number takes its attendance along', async () => {
   expect((await loadAttendanceRates(workspace, COURSE_ID)).get('90009')?.ratio).toBe(1);
 });
 
+test('a corrected number takes its live responses along', async () => {
+  const { workspace, students } = await createAssessedCourse();
+  const response = { number: '90001', name: 'Mira', submittedAt: 2, answers: [0] };
+  await workspace.runTransaction(transaction =>
+    transaction.putRecord('liveResult', {
+      id: 'quiz',
+      courseId: COURSE_ID,
+      startedAt: 1,
+      responses: [response],
+      absentees: [],
+      rosterCount: 3,
+    }),
+  );
+  await correctStudent(workspace, students[0], CORRECTED_ENTRY);
+  expect(await workspace.getRecord('liveResult', 'quiz')).toMatchObject({
+    responses: [{ ...response, number: '90009' }],
+  });
+});
+
 test('a classmate’s number is refused, and nothing changes', async () => {
   const { workspace, students } = await createAssessedCourse();
   const rosterBefore = await loadRoster(workspace, COURSE_ID);

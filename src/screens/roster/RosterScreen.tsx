@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,6 +17,7 @@ import { PageScroll } from '../../components/PageScroll';
 import { QueryView } from '../../components/QueryView';
 import { SearchField } from '../../components/SearchField';
 import { Touchable } from '../../components/Touchable';
+import { getInitials } from '../../domain/analysis/getInitials';
 import type { Student } from '../../domain/course/records';
 import { createRosterSearch } from '../../domain/course/roster';
 import { useCourseRoster } from '../../hooks/queries/roster';
@@ -34,6 +36,14 @@ function StudentRow({ student, onEdit }: { student: Student; onEdit(): void }) {
         className="flex-1 flex-row items-center gap-3 py-3 pl-4"
         onPress={() => navigation.navigate('StudentReport', { courseId, studentNumber: number })}
       >
+        <View
+          aria-hidden
+          className="h-11 w-11 items-center justify-center rounded-full bg-highlight"
+        >
+          <AppText variant="smallStrong" maxFontSizeMultiplier={1.3}>
+            {getInitials(name)}
+          </AppText>
+        </View>
         <ControlLabel label={name} description={number} />
       </Touchable>
       <IconButton icon={Pencil} label={t('roster.editStudent', { name })} onPress={onEdit} />

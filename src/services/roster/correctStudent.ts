@@ -29,6 +29,24 @@ async function moveAttendanceMarks(
   }
 }
 
+async function moveLiveResponses(
+  workspace: Workspace,
+  transaction: Transaction,
+  { courseId, fromNumber, toNumber }: NumberChange,
+): Promise<void> {
+  const isMoved = (entry: RosterEntry) => isSameNumber(entry.number, fromNumber);
+  const renumberEntry = <Entry extends RosterEntry>(entry: Entry) =>
+    isMoved(entry) ? { ...entry, number: toNumber } : entry;
+  for (const result of await workspace.listRecords('liveResult', { courseId })) {
+    if (!result.responses.some(isMoved) && !result.absentees.some(isMoved)) continue;
+    transaction.putRecord('liveResult', {
+      ...result,
+      responses: result.responses.map(renumberEntry),
+      absentees: result.absentees.map(renumberEntry),
+    });
+  }
+}
+
 /** Changes a student's name or number. Records under the old number move to the new one. */
 export function correctStudent(
   workspace: Workspace,
@@ -48,5 +66,6 @@ export function correctStudent(
     const change = { courseId, fromNumber: student.number, toNumber: number };
     await moveStudentResults(workspace, transaction, change);
     await moveAttendanceMarks(workspace, transaction, change);
+    await moveLiveResponses(workspace, transaction, change);
   });
 }
