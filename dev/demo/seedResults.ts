@@ -22,8 +22,8 @@ const SHEET_FAULTS = new Map<number, (marks: SheetMarks) => Partial<SheetMarks>>
   [23, () => ({ booklet: null })],
   [42, ({ studentNumber }) => ({ studentNumber: studentNumber.replace(/\d(\d)$/, '9$1') })],
 ]);
-const UNMARKED_SHEET_INDEXES = [4, 8, 12, 27];
-const OTHER_SCANNED_INDEXES = [0, 1, 16];
+const UNMARKED_SHEET_INDEXES = [8, 12, 27];
+const OTHER_SCANNED_INDEXES = [1, 2, 16];
 
 type Responder = (entry: AnswerKeyEntry, student: DemoStudent) => SimulatedResponse;
 
@@ -91,9 +91,9 @@ async function seedQuiz(context: DemoContext, quiz: GradedExam): Promise<void> {
   }
 }
 
-/** Has full scorers, one item that does not follow ability, and one that looks miskeyed. */
+/** Has full scorers, a weak outcome, an item that ignores ability and one that looks miskeyed. */
 function createMidtermResponder(
-  { random }: DemoContext,
+  { random, outcomes }: DemoContext,
   midterm: GradedExam,
   fullScorers: DemoStudent[],
 ): Responder {
@@ -105,7 +105,10 @@ function createMidtermResponder(
     if (fullScorers.includes(student)) return simulateResponse(entry, Infinity, random);
     if (item === weakItem)
       return simulateResponse(entry, random() < 0.35 ? Infinity : -Infinity, random);
-    if (item !== miskeyedItem) return simulateResponse(entry, ability, random);
+    if (item !== miskeyedItem) {
+      const isWeakOutcome = item.outcomeIds.includes(outcomes[2].id);
+      return simulateResponse(entry, ability + (isWeakOutcome ? -0.08 : 0.13), random);
+    }
     const distractorIndex = (acceptedOptionIndexes[0] + 1) % item.optionCount;
     if (ability > 0.55) return [entry.optionOrder.indexOf(distractorIndex)];
     return simulateResponse(entry, -Infinity, random);

@@ -1,5 +1,9 @@
 import sharp from 'sharp';
-import { choosePictureType, MAX_PICTURE_DIMENSION } from '../../src/domain/image/picture';
+import {
+  choosePictureType,
+  limitSize,
+  MAX_PICTURE_DIMENSION,
+} from '../../src/domain/image/picture';
 import type { PickedFile } from '../../src/platform/types/files';
 import type { ImageCodec } from '../../src/platform/types/scanning';
 import { extractPdfText, renderPdfPages } from './renderPdf';
@@ -31,7 +35,10 @@ export const nodeImageCodec: ImageCodec = {
   },
 
   async normalizePicture(bytes, maxDimension = MAX_PICTURE_DIMENSION) {
-    const mimeType = choosePictureType(bytes);
+    const mimeType = choosePictureType(
+      bytes,
+      limitSize(await sharp(bytes).metadata(), maxDimension),
+    );
     const { data, info } = await decodeWithin(bytes, maxDimension)
       .toFormat(mimeType === 'image/png' ? 'png' : 'jpeg')
       .toBuffer({ resolveWithObject: true });

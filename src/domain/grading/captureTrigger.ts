@@ -1,7 +1,5 @@
 import { sumBy } from '../common/collections';
 import type { Point } from '../sheet/layout';
-import { areAnswersEqual } from './editResult';
-import type { SheetAnswer, SheetResult } from './records';
 
 export const PREVIEW_FRAMES_PER_SECOND = 8;
 
@@ -53,21 +51,4 @@ export function createCaptureTrigger() {
     anchor.isCaptured = now - anchor.since >= STEADY_DURATION_MS;
     return anchor.isCaptured ? 'capture' : 'steadying';
   };
-}
-
-const isDoubtful = (answer: SheetAnswer) => answer.kind === 'bubbles' && answer.needsReview;
-
-/** Compares two unedited captures. A doubtful mark may be read differently each time. */
-export function isSameSheet(first: SheetResult, second: SheetResult): boolean {
-  return (
-    first.generationId === second.generationId &&
-    first.studentNumber === second.studentNumber &&
-    first.answers.every((answer, index) => {
-      const other = second.answers[index];
-      return (
-        answer.kind === other.kind &&
-        (isDoubtful(answer) || isDoubtful(other) || areAnswersEqual(answer, other))
-      );
-    })
-  );
 }

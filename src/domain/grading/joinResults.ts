@@ -87,14 +87,19 @@ export function findClashingResults(
 
 /** Replaces what `rescan` covers. Other pages of the `earlier` result are kept. */
 export function replaceResult(earlier: SheetResult, rescan: SheetResult, now: number): SheetResult {
+  const isSameGeneration = earlier.generationId === rescan.generationId;
+  // Another generation's question numbers would be misleading.
+  const earlierHistory = earlier.history.filter(
+    entry => isSameGeneration || entry.kind !== 'answer',
+  );
   const hasOtherPages =
-    earlier.generationId === rescan.generationId &&
+    isSameGeneration &&
     rescan.answers.some(
       (answer, index) => answer.kind === 'missing' && earlier.answers[index].kind !== 'missing',
     );
   return {
     ...(hasOtherPages ? overlayPages(earlier, rescan) : rescan),
-    history: [...earlier.history, { kind: 'rescan', changedAt: now }, ...rescan.history],
+    history: [...earlierHistory, { kind: 'rescan', changedAt: now }, ...rescan.history],
   };
 }
 

@@ -6,6 +6,7 @@ import { loadSheetPictures, type SheetPicture } from '../../services/grading/loa
 import { buildMarkedCopy } from '../../services/grading/markedCopy/buildMarkedCopy';
 import { regradeExam } from '../../services/grading/regradeExam';
 import {
+  deleteRepeatedScans,
   deleteResult,
   editResult,
   keepResult,
@@ -61,6 +62,10 @@ export function useReassignPage() {
 
 export function useDeleteResult() {
   return useWorkspaceAction(deleteResult);
+}
+
+export function useDeleteRepeatedScans() {
+  return useWorkspaceAction(deleteRepeatedScans);
 }
 
 export function useSetAbsences() {

@@ -1,4 +1,3 @@
-import PdfPageImage from '@dariyd/react-native-pdf-page-image';
 import { Images } from 'react-native-nitro-image';
 import { convertToRgba } from '../../domain/image/convertPixels';
 import {
@@ -7,18 +6,9 @@ import {
   PICTURE_JPEG_QUALITY,
 } from '../../domain/image/picture';
 import type { ImageCodec } from '../types/scanning';
-import {
-  applyExifOrientation,
-  consumeTemporaryImage,
-  decodeBitmap,
-  flattenBitmap,
-  toGreyImage,
-} from './bitmaps';
+import { applyExifOrientation, decodeBitmap, flattenBitmap, toGreyImage } from './bitmaps';
 import { toFilePath } from './fileSystem';
-
-/** The library's largest scale, so that `maxDimension` alone sets the size of a rendered page. */
-const MAX_PDF_SCALE = 10;
-const PDF_PAGE_JPEG_QUALITY = 92;
+import { openPdfPages } from './openPdfPages';
 
 export const nativeImageCodec: ImageCodec = {
   async decodeGreyImage(source, maxDimension) {
@@ -45,7 +35,7 @@ export const nativeImageCodec: ImageCodec = {
   async normalizePicture(bytes, maxDimension = MAX_PICTURE_DIMENSION) {
     const flattened = await flattenBitmap(await decodeBitmap(bytes), maxDimension);
     const upright = await applyExifOrientation(flattened, bytes);
-    const mimeType = choosePictureType(bytes);
+    const mimeType = choosePictureType(bytes, upright);
     const { buffer, width, height } = await upright.toEncodedImageDataAsync(
       mimeType === 'image/png' ? 'png' : 'jpg',
       PICTURE_JPEG_QUALITY,
@@ -53,20 +43,5 @@ export const nativeImageCodec: ImageCodec = {
     return { width, height, mimeType, bytes: new Uint8Array(buffer) };
   },
 
-  async openPdfPages(file) {
-    // The library does not percent-decode a file: URI on Android.
-    const filePath = toFilePath(file.uri);
-    const { pageCount } = await PdfPageImage.open(filePath);
-    return {
-      pageCount,
-      close: () => PdfPageImage.close(filePath),
-      async renderPage(pageIndex, dimension) {
-        const { uri } = await PdfPageImage.generate(filePath, pageIndex, MAX_PDF_SCALE, {
-          quality: PDF_PAGE_JPEG_QUALITY,
-          maxDimension: dimension,
-        });
-        return consumeTemporaryImage(toFilePath(uri), dimension);
-      },
-    };
-  },
+  openPdfPages,
 };

@@ -34,7 +34,7 @@ export const webImageCodec: ImageCodec = {
   normalizePicture: (bytes, maxDimension = MAX_PICTURE_DIMENSION) =>
     withBitmap(bytes, bitmap => {
       const size = limitSize(bitmap, maxDimension);
-      const mimeType = choosePictureType(bytes);
+      const mimeType = choosePictureType(bytes, size);
       return withCanvas(size, async context => {
         context.drawImage(bitmap, 0, 0, size.width, size.height);
         return {

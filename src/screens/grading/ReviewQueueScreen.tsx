@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/params';
 import { PendingWorkRows } from './PendingWorkRows';
+import { RepeatedScansNotice } from './RepeatedScansNotice';
 import { ResultHeader } from './sheet/ResultHeader';
 import { SheetDoubts } from './sheet/SheetDoubts';
 import { useSavedSheet } from './sheet/useSavedSheet';
@@ -40,6 +41,7 @@ function SheetReview({ gradedExam, resultId, onNext }: SheetReviewProps) {
   return (
     <>
       <PageScroll>
+        <RepeatedScansNotice gradedExam={gradedExam} />
         {sheet && (
           <Card className="gap-3">
             <ResultHeader gradedResult={sheet} />

@@ -11,7 +11,6 @@ import type { DisplayedPicture } from '../../hooks/queries/grading';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useLocale } from '../../hooks/useLocale';
 import { usePreference } from '../../hooks/usePreference';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { formatScore } from '../../i18n/formatAnswers';
 import type { PageScan } from '../../services/scanning/createPageReader';
 import { AnswerGrid } from '../grading/sheet/AnswerGrid';
@@ -23,6 +22,7 @@ import { FieldCrop } from '../grading/sheet/SheetCrop';
 import { SheetDoubts } from '../grading/sheet/SheetDoubts';
 import { StatusCounts } from '../grading/sheet/StatusCounts';
 import { useDraftSaving } from '../grading/sheet/useDraftSaving';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 function AnswersSummary({ sheet }: SheetProps) {
   const { t } = useLocale();
@@ -78,7 +78,12 @@ export function CapturePanel({ gradedExam, scan, picture, onSaved, onRetake }: C
     scan.jpegBytes,
     onSaved,
   );
-  useUnsavedChangesGuard(result !== scan.result);
+  useLeaveConfirmation(!isSaving, {
+    title: t('scanning.unsaved.title'),
+    message: t('scanning.unsaved.message', { name: describeResult(sheet, t).title }),
+    confirmLabel: t('common.unsaved.discard'),
+    isDestructive: true,
+  });
 
   const handleCaptured = useEffectEvent(() => {
     AccessibilityInfo.announceForAccessibility(

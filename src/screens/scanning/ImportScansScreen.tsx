@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Images from 'lucide-react-native/icons/images';
 import { Button } from '../../components/Button';
@@ -22,6 +21,7 @@ import { NotGeneratedState } from '../grading/NotGeneratedState';
 import { PendingWorkRows } from '../grading/PendingWorkRows';
 import { AllowanceNotice } from './AllowanceNotice';
 import { ImportReport } from './ImportReport';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 const SCAN_FILE_OPTIONS = { mimeTypes: ['application/pdf', 'image/*'], allowsMultiple: true };
 
@@ -82,20 +82,17 @@ export function ImportScansScreen({ route, navigation }: ScreenProps<'ImportScan
   const { t } = useLocale();
   const { examId } = route.params;
   const { files } = useAppServices().platform;
-  const { requestConfirmation, showError } = useFeedback();
+  const { showError } = useFeedback();
   const { progress, isRunning, startImport, cancelImport } = useScanImport(examId);
   const importPicked = (picking: Promise<PickedFile[]>) =>
     picking.then(picked => picked.length > 0 && startImport(picked), showError);
   const pickFiles = () => importPicked(files.pickFiles(SCAN_FILE_OPTIONS));
 
-  usePreventRemove(isRunning, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('scanning.import.stopTitle'),
-      message: t('scanning.import.resumeHint'),
-      confirmLabel: t('scanning.import.stop'),
-      cancelLabel: t('common.continue'),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+  useLeaveConfirmation(isRunning, {
+    title: t('scanning.import.stopTitle'),
+    message: t('scanning.import.resumeHint'),
+    confirmLabel: t('scanning.import.stop'),
+    cancelLabel: t('common.continue'),
   });
 
   return (

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { createCaptureTrigger, isSameSheet } from '../../domain/grading/captureTrigger';
+import { createCaptureTrigger } from '../../domain/grading/captureTrigger';
 import type { SheetResult } from '../../domain/grading/records';
+import { isRepeatOf } from '../../domain/grading/repeatedScans';
 import { STILL_DIMENSION } from '../../domain/grading/scanLimits';
 import type { Point } from '../../domain/sheet/layout';
 import { usePageReader } from '../../hooks/queries/scanning';
@@ -35,7 +36,7 @@ export function useSheetCapture(examId: string) {
     }
     setHint('showNext');
     const isRepeat =
-      savedSheetRef.current !== null && isSameSheet(savedSheetRef.current, outcome.value.result);
+      savedSheetRef.current !== null && isRepeatOf(outcome.value.result, savedSheetRef.current);
     return isRepeat ? null : outcome.value;
   }
 

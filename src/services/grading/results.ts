@@ -8,6 +8,7 @@ import {
   replaceResult,
 } from '../../domain/grading/joinResults';
 import type { ExamAbsence, SheetResult } from '../../domain/grading/records';
+import { listRepeatedScans } from '../../domain/grading/repeatedScans';
 import { markGenerationExported } from '../exams/generations';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
@@ -123,6 +124,14 @@ export async function reassignPage(
 
 export async function deleteResult(workspace: Workspace, resultId: string): Promise<void> {
   await updateResult(workspace, resultId, result => ({ removed: [result], added: [] }));
+}
+
+/** Keeps the first scan of each sheet that was scanned again with the same marks. */
+export function deleteRepeatedScans(workspace: Workspace, examId: string): Promise<void> {
+  return workspace.runTransaction(async transaction => {
+    const existing = await workspace.listRecords('sheetResult', { examId });
+    writeResults(transaction, { existing, removed: listRepeatedScans(existing), added: [] });
+  });
 }
 
 interface AbsenceInput {

@@ -1,3 +1,4 @@
+import { createDuplicateDetector } from '../../domain/grading/repeatedScans';
 import { MAX_BATCH_PAGE_COUNT, STILL_DIMENSION } from '../../domain/grading/scanLimits';
 import { isBlankPage } from '../../domain/image/isBlankPage';
 import type { PickedFile } from '../../platform/types/files';
@@ -17,7 +18,7 @@ export interface RejectedPage {
   refusal: ImportRefusal;
 }
 
-/** `duplicate` is a page of a file that was imported before. */
+/** `duplicate` is a page that is certainly saved already. */
 type PageOutcome = 'saved' | 'duplicate' | 'blank';
 
 export interface ImportProgress {
@@ -69,9 +70,7 @@ async function importFiles(workspace: Workspace, input: ImportInput): Promise<Im
   const { images, examId, files, signal, onProgress } = input;
   const results = await workspace.listRecords('sheetResult', { examId });
   const scannedResults = results.filter(result => result.pages.length > 0);
-  const checksums = new Set(
-    scannedResults.flatMap(result => result.pages.map(page => page.checksum)),
-  );
+  const isDuplicate = createDuplicateDetector(scannedResults);
   const totalPageCount = await countPages(input);
   await assertBatchCapacity(workspace, examId, totalPageCount, scannedResults.length);
   const readPage = await createPageReader(workspace, images, examId);
@@ -106,10 +105,8 @@ async function importFiles(workspace: Workspace, input: ImportInput): Promise<Im
     if (pageIndex % 2 === 1 && isBlankPage(image)) return 'blank';
     const scan = await readPage(image);
     if (!scan.ok) return scan;
-    const [{ checksum }] = scan.value.result.pages;
-    if (checksums.has(checksum)) return 'duplicate';
+    if (isDuplicate(scan.value.result)) return 'duplicate';
     await saveDraft(workspace, scan.value);
-    checksums.add(checksum);
     return 'saved';
   }
 

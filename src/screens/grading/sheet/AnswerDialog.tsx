@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
@@ -54,7 +55,9 @@ export function AnswerDialog({ sheet, answerIndex, onClose }: AnswerProps & { on
       ) : (
         <>
           <BubbleEditor sheet={sheet} answerIndex={answerIndex} />
-          <NoAnswerChip sheet={sheet} answerIndex={answerIndex} />
+          <View className="-mt-2 flex-row pl-[70px]">
+            <NoAnswerChip sheet={sheet} answerIndex={answerIndex} />
+          </View>
         </>
       )}
     </Dialog>

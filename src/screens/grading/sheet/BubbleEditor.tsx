@@ -23,8 +23,8 @@ function getBubbleStrip({ bubbles, area }: BubbleGroup): Box {
 
 function LabeledRow({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
-    <View className="flex-row items-center gap-2">
-      <AppText variant="small" color="muted" className="w-[72px]">
+    <View className="flex-row items-center gap-1">
+      <AppText variant="caption" color="muted" className="max-w-[64px] flex-1">
         {label}
       </AppText>
       {children}
