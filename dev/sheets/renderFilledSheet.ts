@@ -1,8 +1,10 @@
+import { createRange } from '../../src/domain/common/collections';
 import { createSeededRandom } from '../../src/domain/common/random';
 import type { GreyImage } from '../../src/domain/image/greyImage';
 import { NUMBER_CELL_HEIGHT } from '../../src/domain/sheet/builder/dimensions';
 import type { Box, Bubble, SheetLayout, SheetPage } from '../../src/domain/sheet/layout';
 import { listIdentityBubbles } from '../../src/domain/sheet/listIdentityBubbles';
+import { createPolarPoint } from '../../src/domain/sheet/reader/sampling';
 import {
   drawPolyline,
   drawText,
@@ -14,7 +16,7 @@ import {
 } from './raster';
 import { renderBlankPage } from './renderBlankPage';
 
-export type MarkStyle = 'fill' | 'faint' | 'tick' | 'cross' | 'erased';
+export type MarkStyle = 'fill' | 'faint' | 'tick' | 'cross' | 'circle' | 'erased';
 
 /** The marked bubbles of a question, or the text of a written answer. A bare index is a fill. */
 export type SimulatedAnswer = readonly (number | { index: number; style: MarkStyle })[] | string;
@@ -45,6 +47,7 @@ const MARK_STROKES = {
     { x: side, y: -1 },
     { x: -side, y: 1 },
   ]),
+  circle: createRange(13).map(index => createPolarPoint(1.4, (index * Math.PI) / 6)),
 };
 const PALE_MARK_LEVELS = { faint: 182, erased: 206 };
 
@@ -54,7 +57,7 @@ function drawMark({ raster, pen, random }: Writer, bubble: Bubble, style: MarkSt
     x: bubble.x + (x + (random() - 0.5) * 0.25) * radius,
     y: bubble.y + (y + (random() - 0.5) * 0.25) * radius,
   });
-  if (style === 'tick' || style === 'cross') {
+  if (style === 'tick' || style === 'cross' || style === 'circle') {
     for (const stroke of MARK_STROKES[style]) {
       drawPolyline(
         raster,

@@ -5,6 +5,8 @@ import { CODE_FRAME } from './sheetCode';
 
 // Runs in the camera's frame processor: each function is a worklet and is defined before its use.
 
+/** Finds a sheet that fills about half of the image's short side, or more. */
+export const COARSE_GRID_LINE_COUNT = 180;
 const MAX_CANDIDATE_COUNT = 12;
 const MARKER_AREA_RATIO = MARKER_SIZE ** 2 / (CODE_FRAME.width * CODE_FRAME.height);
 const MAX_SIZE_ERROR = 1.3;
@@ -52,9 +54,11 @@ function measureArea(corners: Point[]): number {
  * Lists every set of four markers that could be one sheet's, each clockwise. The smallest comes
  * first, because the markers of other sheets in a pile lie outside the top sheet.
  */
-export function listMarkerQuads(image: GreyImage): Point[][] {
+export function listMarkerQuads(image: GreyImage, gridLineCount: number): Point[][] {
   'worklet';
-  const markers = findMarkerCandidates(image).sort((first, second) => second.size - first.size);
+  const markers = findMarkerCandidates(image, gridLineCount).sort(
+    (first, second) => second.size - first.size,
+  );
   const count = Math.min(markers.length, MAX_CANDIDATE_COUNT);
   const quads: Point[][] = [];
   for (let first = 0; first < count; first++) {
@@ -73,6 +77,6 @@ export function listMarkerQuads(image: GreyImage): Point[][] {
 /** Returns the centres of a sheet's four markers, clockwise in `image`, or null. */
 export function findMarkers(image: GreyImage): Point[] | null {
   'worklet';
-  const quads = listMarkerQuads(image);
+  const quads = listMarkerQuads(image, COARSE_GRID_LINE_COUNT);
   return quads.length > 0 ? quads[0] : null;
 }

@@ -1,12 +1,13 @@
 import type { Result } from '../common/result';
 import type { GreyImage } from '../image/greyImage';
-import { listMarkerQuads } from './findMarkers';
+import { COARSE_GRID_LINE_COUNT, listMarkerQuads } from './findMarkers';
 import type { SheetLayout } from './layout';
 import { readGroups } from './reader/readGroups';
 import { readSheetCode } from './reader/readSheetCode';
 import type { SheetReading, SheetRefusal } from './reading';
 import { computeTag, SHEET_FORMAT_VERSION, type SheetCode } from './sheetCode';
 
+const FINE_GRID_LINE_COUNT = 2 * COARSE_GRID_LINE_COUNT;
 const MAX_QUAD_COUNT = 24;
 
 interface ExpectedSheets {
@@ -34,12 +35,12 @@ function findLayout(
     : { ok: false, cause: 'other-exam', examId: null };
 }
 
-/** Reads the page in `image`, which may be rotated, tilted or mirrored. */
-export function readSheet(
+function searchAndRead(
   image: GreyImage,
   expected: ExpectedSheets,
+  gridLineCount: number,
 ): Result<SheetReading, SheetRefusal> {
-  const quads = listMarkerQuads(image).slice(0, MAX_QUAD_COUNT);
+  const quads = listMarkerQuads(image, gridLineCount).slice(0, MAX_QUAD_COUNT);
   for (const quad of quads) {
     const located = readSheetCode(image, quad);
     if (!located) continue;
@@ -54,4 +55,15 @@ export function readSheet(
     return { ok: true, value: { layout, pageIndex, isNamed: namedFlag === 1, groups, geometry } };
   }
   return { ok: false, cause: quads.length > 0 ? 'unreadable' : 'markers-not-found' };
+}
+
+/** Reads the page in `image`, which may be rotated, tilted or mirrored. */
+export function readSheet(
+  image: GreyImage,
+  expected: ExpectedSheets,
+): Result<SheetReading, SheetRefusal> {
+  const result = searchAndRead(image, expected, COARSE_GRID_LINE_COUNT);
+  const mayHaveMissedMarker =
+    !result.ok && (result.cause === 'markers-not-found' || result.cause === 'unreadable');
+  return mayHaveMissedMarker ? searchAndRead(image, expected, FINE_GRID_LINE_COUNT) : result;
 }

@@ -12,6 +12,8 @@ const MIN_RING_CONTRAST = 0.025;
 const MAX_FIT_ERROR = 0.07;
 /** A ring found further than this from where it was expected is fitted again from there. */
 const REFIT_SHIFT = 0.22;
+/** After a ring this close to where it was expected, the next one need not be fitted. */
+const MAX_FLAT_SHIFT = 0.08;
 const MAX_NEIGHBOUR_DISAGREEMENT = 0.3;
 /** Under half the distance between bubbles, so that the search cannot settle on the next one. */
 const MAX_SEARCH_DISTANCE = 1.3;
@@ -26,6 +28,8 @@ export interface AlignedBubble extends Displacement {
   ringContrast: number;
   /** False when the offset comes from the neighbours, as it does for most filled bubbles. */
   isRingFound: boolean;
+  /** True when the ring was not looked for, because the paper around it is flat. */
+  isSkipped: boolean;
 }
 
 interface AlignmentInput extends PageGeometry {
@@ -49,7 +53,7 @@ export function fitBubble(
     return fitBubble(input, bubble, { x: offsetX, y: offsetY }, false);
   }
   const isRingFound = isVisible && isCentred && error <= MAX_FIT_ERROR;
-  return { x, y, radius, offsetX, offsetY, ringContrast: contrast, isRingFound };
+  return { x, y, radius, offsetX, offsetY, ringContrast: contrast, isRingFound, isSkipped: false };
 }
 
 /** The mean offset of those of `indexes` whose ring has been found, or null when there is none. */
@@ -97,33 +101,63 @@ function searchCluster(input: AlignmentInput, cluster: Bubble[], expected: Point
   return best.offset;
 }
 
-/**
- * Follows the printed rings from each bubble to the next. Four markers fix a flat page only: a
- * curl or a fold moves bubbles by a radius or more.
- */
-export function alignBubbles(
+function isFoundNear(fit: AlignedBubble, expected: Point, maxRadii: number): boolean {
+  const shiftX = fit.offsetX - expected.x;
+  const shiftY = fit.offsetY - expected.y;
+  return fit.isRingFound && Math.sqrt(shiftX * shiftX + shiftY * shiftY) <= maxRadii * fit.radius;
+}
+
+/** Fits the rings in order, each from the offset of the neighbours before it. */
+function followRings(
   input: AlignmentInput,
-  { bubbles, neighbourIndexes }: BubbleGraph,
+  { bubbles, neighbourIndexes, indexesByGroup }: BubbleGraph,
 ): AlignedBubble[] {
   const fits: AlignedBubble[] = [];
   function searchAround(index: number): Point {
-    const nearIndexes = [index, ...neighbourIndexes[index]];
-    const clusterIndexes = new Set([index, ...nearIndexes.flatMap(near => neighbourIndexes[near])]);
-    const cluster = [...clusterIndexes].map(clusterIndex => bubbles[clusterIndex]);
+    const cluster = [index, ...neighbourIndexes[index]].map(member => bubbles[member]);
     return searchCluster(input, cluster, estimateDistantOffset(input, fits, bubbles[index]));
   }
 
-  bubbles.forEach((bubble, index) => {
-    const expected = averageOffsets(fits, neighbourIndexes[index]) ?? searchAround(index);
-    fits.push(fitBubble(input, bubble, expected, true));
-  });
+  for (const indexes of indexesByGroup) {
+    let isFlat = false;
+    indexes.forEach((index, rank) => {
+      if (isFlat && rank < indexes.length - 1) {
+        const { x, y, radius } = bubbles[index];
+        const { offsetX, offsetY } = fits[index - 1];
+        fits.push({
+          x,
+          y,
+          radius,
+          offsetX,
+          offsetY,
+          ringContrast: 0,
+          isRingFound: false,
+          isSkipped: true,
+        });
+        isFlat = false;
+        return;
+      }
+      const expected = averageOffsets(fits, neighbourIndexes[index]) ?? searchAround(index);
+      fits.push(fitBubble(input, bubbles[index], expected, true));
+      isFlat = isFoundNear(fits[index], expected, MAX_FLAT_SHIFT);
+    });
+  }
+  return fits;
+}
 
+/** Finds each bubble in the image. A curl or a fold moves bubbles by a radius or more. */
+export function alignBubbles(input: AlignmentInput, graph: BubbleGraph): AlignedBubble[] {
+  const fits = followRings(input, graph);
   return fits.map((fit, index) => {
     const expected =
-      averageOffsets(fits, neighbourIndexes[index]) ?? estimateDistantOffset(input, fits, fit);
-    const disagreement = Math.hypot(fit.offsetX - expected.x, fit.offsetY - expected.y);
-    if (fit.isRingFound && disagreement <= MAX_NEIGHBOUR_DISAGREEMENT * fit.radius) return fit;
-    const refit = fitBubble(input, bubbles[index], expected, false);
-    return refit.isRingFound ? refit : { ...refit, offsetX: expected.x, offsetY: expected.y };
+      averageOffsets(fits, graph.neighbourIndexes[index]) ??
+      estimateDistantOffset(input, fits, fit);
+    if (isFoundNear(fit, expected, MAX_NEIGHBOUR_DISAGREEMENT)) return fit;
+    const refit = fit.isSkipped ? fit : fitBubble(input, fit, expected, false);
+    if (!refit.isRingFound) {
+      refit.offsetX = expected.x;
+      refit.offsetY = expected.y;
+    }
+    return refit;
   });
 }

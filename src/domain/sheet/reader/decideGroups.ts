@@ -1,7 +1,7 @@
 import { sumBy } from '../../common/collections';
 import type { BubbleGroup } from '../layout';
 import type { GroupDoubt, GroupReading } from '../reading';
-import { computeQuantile } from './quantile';
+import { computeMedian } from './quantile';
 import type { BubbleInk } from './subtractPrint';
 import type { InkThresholds } from './thresholds';
 
@@ -10,6 +10,7 @@ const FILLED_DARKNESS = 0.5;
 const MIN_NEIGHBOUR_CONTRAST = 0.2;
 /** Beside a filled bubble, anything paler is a clean erasure or a stray line. */
 const DOUBTFUL_DARKNESS = 0.32;
+const MIN_CLEAN_MARKS_PER_FAINT_MARK = 2;
 
 interface GroupEvidence {
   group: BubbleGroup;
@@ -21,7 +22,7 @@ function estimateTypicalInk(groups: GroupEvidence[], thresholds: InkThresholds):
   const markInks = groups
     .map(({ bubbles }) => Math.max(...bubbles.map(bubble => bubble.ink)))
     .filter(ink => ink >= thresholds.minCertainInk);
-  return Math.max(thresholds.minTypicalInk, computeQuantile(markInks, 0.5));
+  return Math.max(thresholds.minTypicalInk, computeMedian(markInks));
 }
 
 function findMarkedIndexes(darkness: number[]): number[] {
@@ -39,30 +40,45 @@ function findDoubt(
 ): GroupDoubt | null {
   if (markedIndexes.length > 1) return 'double';
   if (isObscured) return 'obscured';
-  if (markedIndexes.length === 0) return bubbles.some(bubble => bubble.hasTrace) ? 'faint' : null;
+  if (markedIndexes.length === 0) {
+    if (bubbles.some(bubble => bubble.isWashedOut)) return 'obscured';
+    return bubbles.some(bubble => bubble.hasTrace) ? 'faint' : null;
+  }
   const [markedIndex] = markedIndexes;
-  const hasSecondMark = darkness.some(
-    (value, index) => index !== markedIndex && value >= DOUBTFUL_DARKNESS,
+  const hasSecondMark = bubbles.some(
+    ({ isWashedOut, hasTrace }, index) =>
+      index !== markedIndex && (darkness[index] >= DOUBTFUL_DARKNESS || (isWashedOut && hasTrace)),
   );
   return hasSecondMark || bubbles[markedIndex].ink < minCertainInk ? 'faint' : null;
 }
 
-export function decideGroups(groups: GroupEvidence[], thresholds: InkThresholds): GroupReading[] {
-  // On a named sheet the number and booklet are printed, and much darker than pencil.
-  const answerInk = estimateTypicalInk(
-    groups.filter(({ group }) => group.kind === 'answer'),
-    thresholds,
+/** Few solid marks in a 1-bit scan mean a pencil so light that the scanner may have dropped some. */
+function doubtBlanksIfMarksAreWeak(readings: GroupReading[]): GroupReading[] {
+  const cleanCount = readings.filter(
+    ({ markedIndexes, doubt }) => markedIndexes.length > 0 && !doubt,
+  ).length;
+  const faintCount = readings.filter(({ doubt }) => doubt === 'faint').length;
+  if (cleanCount > MIN_CLEAN_MARKS_PER_FAINT_MARK * faintCount) return readings;
+  return readings.map(reading =>
+    reading.markedIndexes.length === 0 ? { ...reading, doubt: reading.doubt ?? 'faint' } : reading,
   );
-  const identityInk = estimateTypicalInk(
-    groups.filter(({ group }) => group.kind !== 'answer'),
-    thresholds,
-  );
-  return groups.map(evidence => {
-    const { group, bubbles } = evidence;
-    const typicalInk = group.kind === 'answer' ? answerInk : identityInk;
-    const darkness = bubbles.map(({ ink }) => Math.max(0, ink / typicalInk));
+}
+
+/** Decides `groups`, which were marked with one pen. */
+function decideSection(groups: GroupEvidence[], thresholds: InkThresholds): GroupReading[] {
+  const typicalInk = estimateTypicalInk(groups, thresholds);
+  const readings = groups.map(evidence => {
+    const darkness = evidence.bubbles.map(({ ink }) => Math.max(0, ink / typicalInk));
     const markedIndexes = findMarkedIndexes(darkness);
     const doubt = findDoubt(evidence, darkness, markedIndexes, thresholds);
-    return { group, markedIndexes, doubt, darkness };
+    return { group: evidence.group, markedIndexes, doubt, darkness };
   });
+  return thresholds.canDropMarks ? doubtBlanksIfMarksAreWeak(readings) : readings;
+}
+
+/** On a named sheet the number and booklet are printed, so they have a scale of their own. */
+export function decideGroups(groups: GroupEvidence[], thresholds: InkThresholds): GroupReading[] {
+  const identityGroups = groups.filter(({ group }) => group.kind !== 'answer');
+  const answerGroups = groups.filter(({ group }) => group.kind === 'answer');
+  return [...decideSection(identityGroups, thresholds), ...decideSection(answerGroups, thresholds)];
 }

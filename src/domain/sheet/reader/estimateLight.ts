@@ -12,6 +12,8 @@ const CORNER_SAMPLE_COUNT = 3;
 const CORNER_SPREAD = 0.25;
 /** Light that varies by less than this fraction around a bubble counts as even. */
 const MAX_EVEN_VARIATION = 0.09;
+/** With ink on this many of the surrounding samples, the student has drawn around the bubble. */
+const MIN_CIRCLED_SAMPLE_COUNT = 8;
 
 const SURROUND_PATTERN = createSamplePattern([
   ...createRange(CIRCLE_SAMPLE_COUNT).map(index =>
@@ -34,7 +36,7 @@ const levels = new Uint8Array(SURROUND_PATTERN.xs.length);
 
 /** The grey level that bare paper would have inside a bubble. */
 export type BubbleLight =
-  | { isEven: true; level: number }
+  | { isEven: true; level: number; isCircled: boolean }
   | { isEven: false; variation: number; getLevel(point: Point): number };
 
 /** The brightest of a corner's samples, since a stray line seldom covers them all. */
@@ -43,7 +45,7 @@ function getCornerLevel(cornerIndex: number): number {
   return Math.max(levels[start], levels[start + 1], levels[start + 2], 1);
 }
 
-function averagePaperLevels(minLevel: number): number {
+function measureEvenLight(minLevel: number): BubbleLight {
   let sum = 0;
   let count = 0;
   for (let index = levels.length - 1; index >= 0; index--) {
@@ -52,7 +54,8 @@ function averagePaperLevels(minLevel: number): number {
     sum += level;
     count++;
   }
-  return Math.max(1, sum / count);
+  const isCircled = levels.length - count >= MIN_CIRCLED_SAMPLE_COUNT;
+  return { isEven: true, level: Math.max(1, sum / count), isCircled };
 }
 
 /**
@@ -92,7 +95,7 @@ export function estimateLight(image: GreyImage, frame: BubbleFrame): BubbleLight
   const variation = 1 - darkest / Math.max(bottomRight, bottomLeft, topLeft, topRight);
   // Anything darker than every corner is ink, not shadow.
   const minLevel = Math.floor(darkest * (1 - MAX_EVEN_VARIATION));
-  if (variation <= MAX_EVEN_VARIATION) return { isEven: true, level: averagePaperLevels(minLevel) };
+  if (variation <= MAX_EVEN_VARIATION) return measureEvenLight(minLevel);
 
   // The centre lies on both diagonals, so it is no darker than the darker end of either.
   const diagonalLevel = Math.max(Math.min(topLeft, bottomRight), Math.min(topRight, bottomLeft));

@@ -3,17 +3,17 @@ import { type Marker, MARKER_CORE_RATIO, MARKER_GAP_RATIO } from '../layout';
 
 // Runs in the camera's frame processor: each function is a worklet and is defined before its use.
 
-/** Grid lines across the image's short side. A marker's core must span one grid step. */
-const GRID_LINE_COUNT = 150;
 const MAX_CORE_GRID_STEPS = 10;
 const MIN_CONTRAST = 24;
 const RATIO_TOLERANCE = 0.16;
+const MIN_RING_WIDTH_RATIO = 0.14;
 const CORE_TO_DEPTH_RATIO = 6;
 
 interface Probe {
   image: GreyImage;
   /** The change in grey level that counts as an edge. */
   edgeContrast: number;
+  minCoreSize: number;
   maxDistance: number;
 }
 
@@ -65,7 +65,7 @@ function measureRay(probe: Probe, x: number, y: number, stepX: number, stepY: nu
   const ring = gap + measureRun(probe, x + gap * stepX, y + gap * stepY, stepX, stepY, 1, 0);
   const tolerance = RATIO_TOLERANCE * ring + 0.5;
   const hasMarkerRatios =
-    ring > gap &&
+    ring - gap >= MIN_RING_WIDTH_RATIO * ring &&
     Math.abs(core - MARKER_CORE_RATIO * ring) <= tolerance &&
     Math.abs(gap - MARKER_GAP_RATIO * ring) <= tolerance;
   if (!hasMarkerRatios) return 0;
@@ -96,11 +96,11 @@ function measureMarker(probe: Probe, x: number, y: number): Marker | null {
   return marker;
 }
 
-/** Moves to the middle of the dark patch around (`x`, `y`), and measures a marker there. */
-function probeDarkPatch(probe: Probe, x: number, y: number, minCoreSize: number): Marker | null {
+/** Moves to the middle of the dark patch that ends `right` steps from (`x`, `y`), and measures it. */
+function probeDarkPatch(probe: Probe, x: number, y: number, right: number): Marker | null {
   'worklet';
-  const right = measureRun(probe, x, y, 1, 0, 1, 0);
-  const left = right && measureRun(probe, x, y, -1, 0, 1, 0);
+  const { minCoreSize } = probe;
+  const left = measureRun(probe, x, y, -1, 0, 1, 0);
   if (left === 0 || left + right < minCoreSize) return null;
   // Probes of one marker keep to different columns, since a feeder streak may run down any one.
   const columnShift = ((left - right) / 12) | 0;
@@ -126,25 +126,41 @@ function isInsideAnyMarker(markers: Marker[], x: number, y: number): boolean {
   return false;
 }
 
-/** Samples `image` on a sparse grid, and probes each sample much darker than those to its left. */
-export function findMarkerCandidates(image: GreyImage): Marker[] {
+/**
+ * Samples `image` on a grid with `gridLineCount` lines across its short side, and probes each
+ * sample that is much darker than those to its left. A marker's core must span two grid steps.
+ */
+export function findMarkerCandidates(image: GreyImage, gridLineCount: number): Marker[] {
   'worklet';
   const { width, height, pixels } = image;
-  const gridStep = Math.max(2, Math.floor(Math.min(width, height) / GRID_LINE_COUNT));
-  const probe = { image, edgeContrast: 0, maxDistance: MAX_CORE_GRID_STEPS * gridStep };
+  const gridStep = Math.max(2, Math.floor(Math.min(width, height) / gridLineCount));
+  const probe = {
+    image,
+    edgeContrast: 0,
+    minCoreSize: gridStep,
+    maxDistance: MAX_CORE_GRID_STEPS * gridStep,
+  };
+  const lineWidth = Math.round(gridStep / 3);
   const markers: Marker[] = [];
-  for (let y = gridStep; y < height; y += gridStep) {
+  for (let y = gridStep; y < height - lineWidth; y += gridStep) {
     const rowOffset = y * width;
     let paperLevel = 0;
     for (let x = 0; x < width; x += gridStep) {
       const level = pixels[rowOffset + x];
       paperLevel -= paperLevel >> 4;
-      if (level >= paperLevel) paperLevel = level;
-      else if (level * 2 < paperLevel && paperLevel - level >= MIN_CONTRAST) {
-        probe.edgeContrast = ((paperLevel - level) >> 2) + 3;
-        const marker = probeDarkPatch(probe, x, y, gridStep);
-        if (marker && !isInsideAnyMarker(markers, marker.x, marker.y)) markers.push(marker);
-      }
+      if (level > paperLevel) paperLevel = level;
+      const darkLevel = paperLevel >> 1;
+      if (level >= darkLevel || paperLevel - level < MIN_CONTRAST) continue;
+      const isThinLine =
+        pixels[rowOffset + x + lineWidth] >= darkLevel ||
+        pixels[rowOffset + x + lineWidth * width] >= darkLevel;
+      if (isThinLine) continue;
+
+      probe.edgeContrast = ((paperLevel - level) >> 2) + 3;
+      const right = measureRun(probe, x, y, 1, 0, 1, 0);
+      const marker = right > 0 ? probeDarkPatch(probe, x, y, right) : null;
+      if (marker && !isInsideAnyMarker(markers, marker.x, marker.y)) markers.push(marker);
+      x += right - (right % gridStep);
     }
   }
   return markers;

@@ -23,6 +23,7 @@ export interface BubbleMeasurement {
   rimAbsorption: number;
   /** 0 in even light; the depth of the shadow when its edge passes the bubble. */
   lightVariation: number;
+  isCircled: boolean;
 }
 
 export function measureBubble(image: GreyImage, frame: BubbleFrame): BubbleMeasurement {
@@ -47,5 +48,6 @@ export function measureBubble(image: GreyImage, frame: BubbleFrame): BubbleMeasu
     absorption: 1 - (centreSum + rimSum) / SAMPLE_COUNT,
     rimAbsorption: 1 - rimSum / RIM_SAMPLE_COUNT,
     lightVariation: light.isEven ? 0 : light.variation,
+    isCircled: light.isEven && light.isCircled,
   };
 }

@@ -1,5 +1,9 @@
-/** The value below which `fraction` of `values` lie, rounding the rank down; 0 for no values. */
-export function computeQuantile(values: readonly number[], fraction: number): number {
-  if (values.length === 0) return 0;
-  return new Float64Array(values).sort()[Math.floor((values.length - 1) * fraction)];
+/** For each fraction, the value below which it lies, rounding the rank down; 0 for no values. */
+export function computeQuantiles(values: readonly number[], fractions: number[]): number[] {
+  const sorted = new Float64Array(values).sort();
+  return fractions.map(fraction => sorted[Math.floor((sorted.length - 1) * fraction)] ?? 0);
+}
+
+export function computeMedian(values: readonly number[]): number {
+  return computeQuantiles(values, [0.5])[0];
 }

@@ -7,6 +7,7 @@ import type { Homography } from '../reading';
 
 const PATTERN_UNIT = 256;
 const FRAME_UNIT = 64;
+/** 2 ** 14, so that `>> 14` gives the pixel. */
 const POSITION_UNIT = PATTERN_UNIT * FRAME_UNIT;
 /** From this radius in pixels, the nearest pixel is as good as an interpolated one. */
 const MIN_UNINTERPOLATED_RADIUS = 9;
@@ -46,16 +47,16 @@ export function createBubbleFrame(
   y: number,
   radius: number,
 ): BubbleFrame {
+  const depth = matrix[6] * x + matrix[7] * y + matrix[8];
   const center = projectPoint(matrix, x, y);
-  const right = projectPoint(matrix, x + radius, y);
-  const down = projectPoint(matrix, x, y + radius);
+  const scale = (radius * FRAME_UNIT) / depth;
   return {
     centerX: (center.x * POSITION_UNIT) | 0,
     centerY: (center.y * POSITION_UNIT) | 0,
-    rightX: ((right.x - center.x) * FRAME_UNIT) | 0,
-    rightY: ((right.y - center.y) * FRAME_UNIT) | 0,
-    downX: ((down.x - center.x) * FRAME_UNIT) | 0,
-    downY: ((down.y - center.y) * FRAME_UNIT) | 0,
+    rightX: ((matrix[0] - matrix[6] * center.x) * scale) | 0,
+    rightY: ((matrix[3] - matrix[6] * center.y) * scale) | 0,
+    downX: ((matrix[1] - matrix[7] * center.x) * scale) | 0,
+    downY: ((matrix[4] - matrix[7] * center.y) * scale) | 0,
   };
 }
 

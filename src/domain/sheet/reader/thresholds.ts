@@ -7,13 +7,16 @@ export interface InkThresholds {
   /** The bounds of the threshold for a trace, which otherwise follows the image's noise. */
   minTraceInk: number;
   maxTraceInk: number;
+  /** True when the capture can lose a light mark without leaving a trace. */
+  canDropMarks: boolean;
 }
 
 export const GREY_THRESHOLDS: InkThresholds = {
   minTypicalInk: 0.25,
   minCertainInk: 0.15,
-  minTraceInk: 0.022,
+  minTraceInk: 0.034,
   maxTraceInk: 0.05,
+  canDropMarks: false,
 };
 
 /** In a 1-bit scan every fill is solid, and printed letters and stray lines are black too. */
@@ -22,4 +25,5 @@ export const BLACK_AND_WHITE_THRESHOLDS: InkThresholds = {
   minCertainInk: 0.66,
   minTraceInk: 0.08,
   maxTraceInk: 0.11,
+  canDropMarks: true,
 };

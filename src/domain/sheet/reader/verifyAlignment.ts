@@ -1,7 +1,7 @@
 import type { GreyImage } from '../../image/greyImage';
 import type { Homography } from '../reading';
 import { type AlignedBubble, fitBubble } from './alignBubbles';
-import { computeQuantile } from './quantile';
+import { computeMedian } from './quantile';
 import type { BubbleInk } from './subtractPrint';
 
 /** A mark with this much ink may cover its ring. */
@@ -43,7 +43,9 @@ function hasSurplusRing(page: AlignedPage, indexes: number[], minContrast: numbe
  */
 export function verifyAlignment(page: AlignedPage): Verification {
   const { bubbles, inks, indexesByGroup } = page;
-  const unmarked = bubbles.filter((_, index) => inks[index].ink < RING_COVERING_INK);
+  const unmarked = bubbles.filter(
+    ({ isSkipped }, index) => !isSkipped && inks[index].ink < RING_COVERING_INK,
+  );
   const contrasts = unmarked
     .filter(bubble => bubble.isRingFound)
     .map(bubble => bubble.ringContrast);
@@ -51,10 +53,12 @@ export function verifyAlignment(page: AlignedPage): Verification {
     return { isAlignmentConfirmed: false, obscuredFlags: bubbles.map(() => false) };
   }
 
-  const typicalContrast = computeQuantile(contrasts, 0.5);
+  const typicalContrast = computeMedian(contrasts);
   const obscuredFlags = bubbles.map(
-    ({ ringContrast }, index) =>
-      ringContrast < MIN_VISIBLE_RING_RATIO * typicalContrast && inks[index].isPrintMissing,
+    (bubble, index) =>
+      inks[index].isPrintMissing &&
+      fitBubble(page, bubble, { x: bubble.offsetX, y: bubble.offsetY }, false).ringContrast <
+        MIN_VISIBLE_RING_RATIO * typicalContrast,
   );
   const isObscured = (index: number) => obscuredFlags[index];
   const obscuredGroups = indexesByGroup.filter(indexes => indexes.some(isObscured));
