@@ -47,7 +47,7 @@ const MARK_STROKES = {
     { x: side, y: -1 },
     { x: -side, y: 1 },
   ]),
-  circle: createRange(13).map(index => createPolarPoint(1.4, (index * Math.PI) / 6)),
+  circle: [createRange(13).map(index => createPolarPoint(1.4, (index * Math.PI) / 6))],
 };
 const PALE_MARK_LEVELS = { faint: 182, erased: 206 };
 
