@@ -27,7 +27,7 @@ import type { ScreenProps } from '../../navigation/params';
 import { StudentDialog } from './StudentDialog';
 
 function StudentRow({ student, onEdit }: { student: Student; onEdit(): void }) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const navigation = useAppNavigation();
   const { courseId, number, name } = student;
   return (
@@ -41,7 +41,7 @@ function StudentRow({ student, onEdit }: { student: Student; onEdit(): void }) {
           className="h-11 w-11 items-center justify-center rounded-full bg-highlight"
         >
           <AppText variant="smallStrong" maxFontSizeMultiplier={1.3}>
-            {getInitials(name)}
+            {getInitials(name, language)}
           </AppText>
         </View>
         <ControlLabel label={name} description={number} />

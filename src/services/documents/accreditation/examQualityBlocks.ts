@@ -52,6 +52,7 @@ export function buildExamQualityBlocks(
     { kind: 'heading', level: 2, text: `${name} · ${formatDay(date, language)}` },
     { kind: 'figures', figures },
     { kind: 'table', columns, rows },
+    { kind: 'heading', level: 2, text: t('accreditation.pdf.scores', { name }) },
     { kind: 'histogram', bins: analysis.histogram },
     createNote(getHistogramCaption(analysis, context)),
   ];
