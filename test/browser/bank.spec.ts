@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { createTestPicture } from '../support/banks';
+import { chooseFile } from './support/chooseFile';
 import { clickButton, fillField, getVisibleText, openTab } from './support/controls';
 import { createCourse } from './support/courses';
 import {
@@ -7,7 +8,6 @@ import {
   createNumberedQuestions,
   fillQuestion,
   pasteQuestions,
-  pickFile,
 } from './support/questions';
 import { signIn } from './support/signIn';
 
@@ -89,8 +89,17 @@ test.describe('question editor', () => {
     await expect(getVisibleText(page, 'Choose the correct answer.')).toBeVisible();
   });
 
-  test('the shortcut for "save and add another" keeps the tags', async ({ page }) => {
-    await fillQuestion(page, { ...QUESTION, topic: 'Fractions' });
+  test('"save and add another" from the keyboard keeps the tags', async ({ page }) => {
+    await fillField(page, 'Question', QUESTION.stem);
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Control+k');
+    for (const [index, letter] of [...'ABCD'].entries()) {
+      await expect(getField(page, `Option ${letter}`)).toBeFocused();
+      await page.keyboard.insertText(QUESTION.options[index]);
+      await page.keyboard.press('Enter');
+    }
+    await expect(getField(page, 'Topic')).toBeFocused();
+    await page.keyboard.insertText('Fractions');
     await fillField(page, 'Week', '3');
     await page.keyboard.press('Control+Shift+Enter');
     await expect(getField(page, 'Question')).toHaveValue('');
@@ -106,11 +115,7 @@ test.describe('question editor', () => {
 
   test('a picture is saved with its question', async ({ page }) => {
     await fillQuestion(page, QUESTION);
-    await pickFile(page, 'Add a picture', {
-      name: 'graph.png',
-      mimeType: 'image/png',
-      buffer: await createTestPicture(),
-    });
+    await chooseFile(page, 'Add a picture', 'graph.png', await createTestPicture());
     await fillField(page, 'Description for screen readers', 'A graph');
     await clickButton(page, 'Save');
     await clickButton(page, /What is/);

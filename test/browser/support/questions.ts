@@ -63,15 +63,3 @@ export async function pasteQuestions(page: Page, text: string, topic?: string): 
   await clickButton(page, 'Import');
   await page.getByRole('searchbox').waitFor();
 }
-
-export async function pickFile(
-  page: Page,
-  buttonName: string,
-  file: { name: string; mimeType: string; buffer: Buffer },
-): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    clickButton(page, buttonName),
-  ]);
-  await chooser.setFiles(file);
-}

@@ -120,8 +120,9 @@ function convertElement(
 
   function addTable(table: TreeElement, scope: Scope): void {
     const tex = tableToTex(table, cell => convertElement(cell, attachments, files));
-    if (tex === null) visitContainer(table, scope);
-    else runs.push({ text: `\\[${tex}\\]` });
+    if (tex === null) return visitContainer(table, scope);
+    listChildElements(table, 'caption').forEach(caption => visitContainer(caption, scope));
+    runs.push({ text: `\\[${tex}\\]` });
   }
 
   function visitNode(node: TreeNode, scope: Scope): void {

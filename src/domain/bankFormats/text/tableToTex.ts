@@ -17,7 +17,6 @@ function hasComplexContent(element: TreeElement): boolean {
   return listChildElements(element).some(
     child =>
       /^(table|img)$/.test(child.name) ||
-      (child.name === 'caption' && getTextContent(child).trim() !== '') ||
       Number(child.attributes.colspan) > 1 ||
       Number(child.attributes.rowspan) > 1 ||
       hasComplexContent(child),

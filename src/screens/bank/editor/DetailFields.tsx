@@ -23,6 +23,7 @@ export function DetailFields() {
     <>
       <SectionHeading title={t('bank.editor.details')} />
       <TopicField
+        ref={topic.field.ref}
         bank={bank}
         value={topic.field.value}
         error={describeIssue(topic.fieldState.error)}

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { type TextInputKeyPressEvent, View } from 'react-native';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { TypesetView } from '../../../components/TypesetView';
 import { MAX_STEM_LENGTH } from '../../../domain/bank/questionRules';
@@ -25,19 +25,28 @@ const FORMULA_CHECK_DEBOUNCE_MS = 500;
 interface MarkupFieldProps extends Omit<TextFieldProps, 'value' | 'error'> {
   name: 'stem' | `options.${number}.text`;
   minLineCount: number;
+  /** Called on Ctrl+K. */
+  onMarkAsKey?(): void;
 }
 
 /** A field of rich text, into which the symbol row inserts at the cursor. */
-export function MarkupField({ name, minLineCount, className, ...fieldProps }: MarkupFieldProps) {
+export function MarkupField({
+  name,
+  minLineCount,
+  onMarkAsKey,
+  className,
+  ...fieldProps
+}: MarkupFieldProps) {
   const { t } = useLocale();
   const isWide = useIsWideLayout();
   const { form, snippetTargets, describeIssue, handleSaveShortcut } = useEditor();
-  const { field, fieldState } = useController({ control: form.control, name });
+  // Editing one option can make another a duplicate, or end that.
+  const rules = name === 'stem' ? undefined : { deps: 'options' as const };
+  const { field, fieldState } = useController({ control: form.control, name, rules });
   const { value } = field;
   const selection = useRef<TextSelection>({ start: value.length, end: value.length });
   // Set only after an insertion, because a permanently controlled selection jumps on Android.
   const [forcedSelection, setForcedSelection] = useState<TextSelection>();
-  const [isFocused, setIsFocused] = useState(false);
   const heightProps = useGrowingHeight(value, minLineCount);
 
   const richText = useMemo(() => parseMarkup(value.slice(0, MAX_STEM_LENGTH)), [value]);
@@ -52,6 +61,15 @@ export function MarkupField({ name, minLineCount, className, ...fieldProps }: Ma
     field.onChange(edited.text);
     selection.current = edited.selection;
     setForcedSelection(edited.selection);
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent) {
+    const key = readShortcut(event)?.key;
+    const snippet = SHORTCUT_SNIPPETS.get(key);
+    if (snippet) handleInsert(snippet);
+    else if (key === 'k' && onMarkAsKey) onMarkAsKey();
+    else return handleSaveShortcut(event);
+    event.preventDefault();
   }
 
   const target: SnippetTarget = useRef(null);
@@ -84,20 +102,11 @@ export function MarkupField({ name, minLineCount, className, ...fieldProps }: Ma
           setForcedSelection(undefined);
         }}
         onFocus={() => {
-          setIsFocused(true);
           snippetTargets.current = [...new Set([target, ...snippetTargets.current])];
         }}
-        onBlur={() => setIsFocused(false)}
-        onKeyPress={event => {
-          const snippet = SHORTCUT_SNIPPETS.get(readShortcut(event)?.key);
-          if (!snippet) return handleSaveShortcut(event);
-          event.preventDefault();
-          handleInsert(snippet);
-        }}
+        onKeyPress={handleKeyPress}
       />
-      {!isWide && isFocused && /[$\\]/.test(value) && (
-        <TypesetView text={typesetText} className="px-3 pt-2" />
-      )}
+      {!isWide && /[$\\]/.test(value) && <TypesetView text={typesetText} className="px-3 py-1.5" />}
     </View>
   );
 }

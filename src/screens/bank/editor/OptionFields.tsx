@@ -90,7 +90,10 @@ export function OptionFields() {
               submitBehavior="submit"
               // react-native-web does not know `submitBehavior`.
               blurOnSubmit
-              onSubmitEditing={() => form.setFocus(`options.${index + 1}.text`)}
+              onSubmitEditing={() =>
+                form.setFocus(index + 1 < fields.length ? `options.${index + 1}.text` : 'topic')
+              }
+              onMarkAsKey={() => setKey(index)}
             />
             <View className="-mr-3 mt-[3px]">
               <MenuButton

@@ -12,7 +12,7 @@ import { PageColumn } from '../../../components/PageColumn';
 import { Touchable } from '../../../components/Touchable';
 import type { Snippet } from '../../../domain/richText/insertSnippet';
 import { useLocale } from '../../../hooks/useLocale';
-import { STYLE_SNIPPETS, SYMBOL_SNIPPETS } from './snippets';
+import { getSymbolSnippet, STYLE_SNIPPETS, SYMBOLS } from './snippets';
 
 const STYLE_BUTTONS = [
   { name: 'bold', icon: Bold },
@@ -43,19 +43,19 @@ export function SymbolRow({ onInsert, onAddPicture }: SymbolRowProps) {
             label={t('bank.symbols.formula')}
             onPress={() => onInsert(STYLE_SNIPPETS.formula)}
           />
-          {SYMBOL_SNIPPETS.map(({ name, glyph, ...snippet }) => (
+          {SYMBOLS.map(symbol => (
             <Touchable
-              key={name}
-              aria-label={t(`bank.symbols.${name}`)}
+              key={symbol.name}
+              aria-label={t(`bank.symbols.${symbol.name}`)}
               className="h-11 min-w-11 items-center justify-center rounded-full"
-              onPress={() => onInsert({ ...snippet, isTex: true })}
+              onPress={() => onInsert(getSymbolSnippet(symbol))}
             >
               <AppText
                 variant="custom"
                 maxFontSizeMultiplier={1.3}
                 className="font-question text-[18px]"
               >
-                {glyph}
+                {symbol.glyph}
               </AppText>
             </Touchable>
           ))}

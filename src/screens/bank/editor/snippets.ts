@@ -16,21 +16,30 @@ export const SHORTCUT_SNIPPETS = new Map<string | undefined, Snippet>([
   ['i', STYLE_SNIPPETS.italic],
 ]);
 
-export const SYMBOL_SNIPPETS = [
-  { name: 'fraction', glyph: '½', before: '\\frac{', after: '}{}' },
-  { name: 'power', glyph: 'xⁿ', before: '^{', after: '}' },
-  { name: 'root', glyph: '√', before: '\\sqrt{', after: '}' },
-  { name: 'integral', glyph: '∫', before: '\\int_{a}^{b} ', after: '\\,dx' },
-  { name: 'sum', glyph: '∑', before: '\\sum_{i=1}^{n}' },
-  { name: 'limit', glyph: 'lim', before: '\\lim_{x \\to ', after: '}' },
-  { name: 'infinity', glyph: '∞', before: '\\infty' },
-  { name: 'pi', glyph: 'π', before: '\\pi' },
-  { name: 'atMost', glyph: '≤', before: '\\le' },
-  { name: 'atLeast', glyph: '≥', before: '\\ge' },
-  { name: 'notEqual', glyph: '≠', before: '\\ne' },
-  { name: 'plusMinus', glyph: '±', before: '\\pm' },
-  { name: 'times', glyph: '×', before: '\\times' },
-  { name: 'alpha', glyph: 'α', before: '\\alpha' },
-  { name: 'theta', glyph: 'θ', before: '\\theta' },
-  { name: 'matrix', glyph: '(∷)', before: '\\begin{pmatrix} a & b \\\\ c & d \\end{pmatrix}' },
+/** A symbol without `tex` inserts its glyph, which is valid both in text and in a formula. */
+export const SYMBOLS = [
+  { name: 'fraction', glyph: '½', tex: { before: '\\frac{', after: '}{}' } },
+  { name: 'power', glyph: 'xⁿ', tex: { before: '^{', after: '}' } },
+  { name: 'root', glyph: '√', tex: { before: '\\sqrt{', after: '}' } },
+  { name: 'integral', glyph: '∫', tex: { before: '\\int_{a}^{b} ', after: '\\,dx' } },
+  { name: 'sum', glyph: '∑', tex: { before: '\\sum_{i=1}^{n}' } },
+  { name: 'limit', glyph: 'lim', tex: { before: '\\lim_{x \\to ', after: '}' } },
+  { name: 'infinity', glyph: '∞' },
+  { name: 'pi', glyph: 'π' },
+  { name: 'atMost', glyph: '≤' },
+  { name: 'atLeast', glyph: '≥' },
+  { name: 'notEqual', glyph: '≠' },
+  { name: 'plusMinus', glyph: '±' },
+  { name: 'times', glyph: '×' },
+  { name: 'alpha', glyph: 'α' },
+  { name: 'theta', glyph: 'θ' },
+  {
+    name: 'matrix',
+    glyph: '(∷)',
+    tex: { before: '\\begin{pmatrix} a & b \\\\ c & d \\end{pmatrix}' },
+  },
 ] as const;
+
+export function getSymbolSnippet(symbol: (typeof SYMBOLS)[number]): Snippet {
+  return 'tex' in symbol ? { ...symbol.tex, isTex: true } : { before: symbol.glyph };
+}
