@@ -9,7 +9,7 @@ const UNIT = 1 << 12;
 const WHITE = 255;
 
 /** Where an output point lies in the source image, and the factor applied to its grey level. */
-export interface WarpNode extends Point {
+interface WarpNode extends Point {
   gain: number;
 }
 

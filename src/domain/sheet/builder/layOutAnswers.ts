@@ -8,12 +8,15 @@ const BLOCK_GAP = 2.2;
 const MAX_ROW_PITCH = 7;
 const MAX_OPTION_PITCH = 6.4;
 const QUESTION_NUMBER_WIDTH = 7.5;
+const COLUMN_GAP = 3;
+/** A row is at least this many options wide, which holds a reference to a write-in box. */
+const MIN_ROW_OPTION_COUNT = 4;
 const COLUMN_COUNTS = [4, 5];
 const WRITE_IN_COLUMN_COUNT = 2;
 const WRITE_IN_HEIGHT = 17;
 const WRITE_IN_GAP = 4;
 
-export type AnswerSection = Pick<SheetPage, 'groups' | 'writeInBoxes' | 'writeInReferences'>;
+type AnswerSection = Pick<SheetPage, 'groups' | 'writeInBoxes' | 'writeInReferences'>;
 
 /** The bubble values of each question in printed order. A short answer has none. */
 type QuestionValues = readonly (readonly string[])[];
@@ -31,12 +34,10 @@ function layOutRows(
   const blockCount = Math.ceil(questions.length / columnCount / ROWS_PER_BLOCK);
   const rowCount = blockCount * ROWS_PER_BLOCK;
   const rowPitch = Math.min(MAX_ROW_PITCH, (area.height - (blockCount - 1) * BLOCK_GAP) / rowCount);
-  const optionCount = Math.max(...questions.map(values => values.length), 4);
+  const optionCount = Math.max(...questions.map(values => values.length), MIN_ROW_OPTION_COUNT);
   const columnPitch = area.width / columnCount;
-  const optionPitch = Math.min(
-    MAX_OPTION_PITCH,
-    (columnPitch - QUESTION_NUMBER_WIDTH) / optionCount,
-  );
+  const fittingPitch = (columnPitch - QUESTION_NUMBER_WIDTH - COLUMN_GAP) / optionCount;
+  const optionPitch = Math.max(MIN_BUBBLE_PITCH, Math.min(MAX_OPTION_PITCH, fittingPitch));
   const rowWidth = QUESTION_NUMBER_WIDTH + optionCount * optionPitch;
 
   const section = createEmptySection();

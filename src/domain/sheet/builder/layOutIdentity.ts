@@ -5,12 +5,11 @@ import { createBox, createBubble, MIN_BUBBLE_PITCH, NUMBER_CELL_HEIGHT } from '.
 
 const DIGITS = [...'0123456789'];
 const COLUMN_PITCH = 6;
-const MAX_COLUMN_COUNT = 18;
+const MAX_GRID_WIDTH = 112;
 const MAX_ROW_COUNT = 19;
 /** A longer alphabet wraps into further columns under the same handwritten cell. */
 const MAX_UNWRAPPED_ROW_COUNT = 13;
-/** Up to this many letters and signs are offered at every index, wherever the number starts. */
-const MAX_SHARED_SYMBOL_COUNT = 2;
+const WRAPPED_COLUMN_GAP = 2.6;
 const GRID_PADDING = 0.9;
 const FIELD_GAP = 6;
 const NAME_BOX_HEIGHT = 13;
@@ -18,7 +17,7 @@ const SIGNATURE_BOX_HEIGHT = 11;
 const BOOKLET_PITCH = 7.5;
 const BOOKLET_PADDING = 2.5;
 
-export interface IdentitySection extends IdentityRegions {
+interface IdentitySection extends IdentityRegions {
   groups: BubbleGroup[];
 }
 
@@ -30,31 +29,34 @@ function listSymbols(characters: string[]): string[] {
 function listAlphabets(studentNumbers: readonly string[]): string[][] {
   const numbers = studentNumbers.map(number => [...normalizeStudentNumber(number)]);
   const length = Math.max(0, ...numbers.map(number => number.length)) || MAX_STUDENT_NUMBER_LENGTH;
-  const allSymbols = listSymbols(numbers.flat());
   return createRange(length).map(index => [
     ...DIGITS,
-    ...(allSymbols.length <= MAX_SHARED_SYMBOL_COUNT
-      ? allSymbols
-      : listSymbols(numbers.flatMap(number => number[index] ?? []))),
+    ...listSymbols(numbers.flatMap(number => number[index] ?? [])),
   ]);
 }
 
-function countColumns(alphabets: string[][], rowCount: number): number {
-  return sumBy(alphabets, alphabet => Math.ceil(alphabet.length / rowCount));
+function measureGridWidth(alphabets: string[][], rowCount: number): number {
+  return sumBy(alphabets, alphabet => {
+    const columnCount = Math.ceil(alphabet.length / rowCount);
+    return columnCount > 1 ? columnCount * MIN_BUBBLE_PITCH + WRAPPED_COLUMN_GAP : COLUMN_PITCH;
+  });
 }
 
 function chooseRowCount(alphabets: string[][]): number | undefined {
   const longestAlphabet = Math.max(...alphabets.map(alphabet => alphabet.length));
   const minRowCount = longestAlphabet <= MAX_UNWRAPPED_ROW_COUNT ? longestAlphabet : DIGITS.length;
   return createRange(MAX_ROW_COUNT - minRowCount + 1, minRowCount).find(
-    rowCount => countColumns(alphabets, rowCount) <= MAX_COLUMN_COUNT,
+    rowCount => measureGridWidth(alphabets, rowCount) <= MAX_GRID_WIDTH,
   );
 }
 
 function createDigitGroups(alphabets: string[][], rowCount: number, grid: Box): BubbleGroup[] {
   const bubblesTop = grid.y + NUMBER_CELL_HEIGHT + GRID_PADDING;
   return alphabets.map((alphabet, index) => {
-    const left = grid.x + countColumns(alphabets.slice(0, index), rowCount) * COLUMN_PITCH;
+    const left = grid.x + measureGridWidth(alphabets.slice(0, index), rowCount);
+    const width = measureGridWidth([alphabet], rowCount);
+    const bubblesLeft =
+      left + (width - Math.ceil(alphabet.length / rowCount) * MIN_BUBBLE_PITCH) / 2;
     return {
       id: `d${index + 1}`,
       kind: 'digit',
@@ -62,11 +64,11 @@ function createDigitGroups(alphabets: string[][], rowCount: number, grid: Box): 
       bubbles: alphabet.map((character, bubbleIndex) =>
         createBubble(
           character,
-          left + (Math.floor(bubbleIndex / rowCount) + 0.5) * COLUMN_PITCH,
+          bubblesLeft + (Math.floor(bubbleIndex / rowCount) + 0.5) * MIN_BUBBLE_PITCH,
           bubblesTop + ((bubbleIndex % rowCount) + 0.5) * MIN_BUBBLE_PITCH,
         ),
       ),
-      area: createBox(left, grid.y, countColumns([alphabet], rowCount) * COLUMN_PITCH, grid.height),
+      area: createBox(left, grid.y, width, grid.height),
     };
   });
 }
@@ -98,7 +100,7 @@ export function layOutIdentity(
   const rowCount = chooseRowCount(alphabets);
   if (rowCount === undefined) return null;
 
-  const gridWidth = countColumns(alphabets, rowCount) * COLUMN_PITCH;
+  const gridWidth = measureGridWidth(alphabets, rowCount);
   const gridHeight = NUMBER_CELL_HEIGHT + 2 * GRID_PADDING + rowCount * MIN_BUBBLE_PITCH;
   const gridLeft = content.x + content.width - gridWidth;
   const numberGrid = createBox(gridLeft, content.y, gridWidth, gridHeight);

@@ -94,7 +94,8 @@ function searchCluster(input: AlignmentInput, cluster: Bubble[], expected: Point
       Math.hypot(offset.x - expected.x, offset.y - expected.y) > MAX_SEARCH_DISTANCE * radius
     )
       continue;
-    if (fits.length > cluster.length / 2) return offset;
+    const isAtExpectedOffset = x === 0 && y === 0 && fits.length > cluster.length / 2;
+    if (isAtExpectedOffset) return offset;
     const contrastSum = sumBy(fits, fit => fit.ringContrast);
     if (contrastSum > best.contrastSum) best = { offset, contrastSum };
   }
@@ -114,7 +115,9 @@ function followRings(
 ): AlignedBubble[] {
   const fits: AlignedBubble[] = [];
   function searchAround(index: number): Point {
-    const cluster = [index, ...neighbourIndexes[index]].map(member => bubbles[member]);
+    const nearIndexes = [index, ...neighbourIndexes[index]];
+    const clusterIndexes = new Set([index, ...nearIndexes.flatMap(near => neighbourIndexes[near])]);
+    const cluster = [...clusterIndexes].map(member => bubbles[member]);
     return searchCluster(input, cluster, estimateDistantOffset(input, fits, bubbles[index]));
   }
 

@@ -27,7 +27,7 @@ const levels = new Uint8Array(RING_PATTERN.xs.length);
 const scores = new Int32Array(RAY_LENGTH);
 const shifts = new Float64Array(DIRECTIONS.length);
 
-export interface RingFit {
+interface RingFit {
   /** From the frame's centre to the ring's, in radii. */
   shiftX: number;
   shiftY: number;

@@ -30,44 +30,54 @@ const MAX_BENT_COPY_DIFFERENCE = 13;
 
 interface BlockReading {
   bits: number[];
-  /** How far the cells are from the threshold in total. */
-  margin: number;
+  /** High when the cells are far from the threshold, with bare paper above and below them. */
+  clarity: number;
 }
 
-export interface LocatedCode {
+interface LocatedCode {
   code: SheetCode;
   /** The marker centres in the image, in the layout's order. */
   corners: Point[];
 }
 
-/** Reads a block once for each of `drifts`, and returns the clearest readings first. */
+function readDriftedBlock(
+  image: GreyImage,
+  matrix: Homography,
+  cells: Box[],
+  drift: Point,
+): BlockReading {
+  function sampleCell(left: number, top: number): number {
+    const x = left + CODE_CELL_SIZE / 2;
+    const y = top + CODE_CELL_SIZE / 2;
+    const distance = Math.min(x, CODE_FRAME.width - x);
+    return samplePoint(image, projectPoint(matrix, x + drift.x * distance, y + drift.y * distance));
+  }
+
+  const above = cells[0].y - CODE_CELL_SIZE;
+  const below = cells[cells.length - 1].y + CODE_CELL_SIZE;
+  const paperLevels = cells
+    .slice(0, CODE_BLOCK_COLUMN_COUNT)
+    .map(({ x }) => Math.min(sampleCell(x, above), sampleCell(x, below)));
+  const maxPaperLevel = Math.max(1, ...paperLevels);
+  let clarity = 0;
+  const bits = cells.map(({ x, y }, index) => {
+    const paperLevel = paperLevels[index % CODE_BLOCK_COLUMN_COUNT];
+    const reflectance = sampleCell(x, y) / Math.max(paperLevel, MIN_LIGHT_RATIO * maxPaperLevel);
+    clarity += Math.abs(Math.min(1, reflectance) - BLACK_THRESHOLD) + paperLevel / maxPaperLevel;
+    return Number(reflectance < BLACK_THRESHOLD);
+  });
+  return { bits, clarity };
+}
+
+/** Reads a block once for each of `drifts`, and returns the clearest readings. */
 function readBlock(
   image: GreyImage,
   matrix: Homography,
   cells: Box[],
   drifts: Point[],
 ): number[][] {
-  const sampleAt = (x: number, y: number) => samplePoint(image, projectPoint(matrix, x, y));
-  const half = CODE_CELL_SIZE / 2;
-  const above = cells[0].y - 1.3 * half;
-  const below = cells[cells.length - 1].y + 3.3 * half;
-  const paperLevels = cells
-    .slice(0, CODE_BLOCK_COLUMN_COUNT)
-    .map(({ x }) => Math.min(sampleAt(x + half, above), sampleAt(x + half, below)));
-  const minPaperLevel = Math.max(1, MIN_LIGHT_RATIO * Math.max(...paperLevels));
-
-  const readings = drifts.map((drift): BlockReading => {
-    let margin = 0;
-    const bits = cells.map(({ x, y }, index) => {
-      const distance = Math.min(x + half, CODE_FRAME.width - x - half);
-      const level = sampleAt(x + half + drift.x * distance, y + half + drift.y * distance);
-      const paperLevel = Math.max(minPaperLevel, paperLevels[index % CODE_BLOCK_COLUMN_COUNT]);
-      margin += Math.abs(Math.min(1, level / paperLevel) - BLACK_THRESHOLD);
-      return Number(level < BLACK_THRESHOLD * paperLevel);
-    });
-    return { bits, margin };
-  });
-  readings.sort((first, second) => second.margin - first.margin);
+  const readings = drifts.map(drift => readDriftedBlock(image, matrix, cells, drift));
+  readings.sort((first, second) => second.clarity - first.clarity);
   const distinctBits = new Map(readings.map(({ bits }) => [bits.join(''), bits]));
   return [...distinctBits.values()].filter(bits => bits.includes(1)).slice(0, KEPT_READING_COUNT);
 }

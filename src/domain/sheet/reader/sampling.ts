@@ -13,7 +13,7 @@ const POSITION_UNIT = PATTERN_UNIT * FRAME_UNIT;
 const MIN_UNINTERPOLATED_RADIUS = 9;
 
 /** Points around a bubble's centre. */
-export interface SamplePattern {
+interface SamplePattern {
   xs: Int32Array;
   ys: Int32Array;
 }
