@@ -45,7 +45,7 @@ export function listHeadlineFigures(analysis: ExamAnalysis, { t, language }: Loc
     { label: t('analysis.students', { count: ranked.length }), value: String(ranked.length) },
     {
       label: t('results.average'),
-      suffix: `/${formatPoints(maxPoints, language)}`,
+      suffix: toDecimal(maxPoints) === 100 ? undefined : `/${formatPoints(maxPoints, language)}`,
       value: formatMeanPoints(summary.mean, language),
     },
   ];

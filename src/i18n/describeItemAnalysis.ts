@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ItemAnalysis } from '../domain/analysis/analyzeVersions';
-import type { ItemFlag } from '../domain/analysis/itemFlags';
+import { TOLERANCE } from '../domain/analysis/descriptiveStatistics';
+import { FLAG_THRESHOLDS, type ItemFlag } from '../domain/analysis/itemFlags';
 import type { ItemStatistics, Statistic } from '../domain/analysis/itemStatistics';
 import type { Language } from '../domain/common/language';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
@@ -14,6 +15,8 @@ export interface Locale {
 
 /** Stands for a figure that does not exist, where there is no room for its reason. */
 export const NO_VALUE = '–';
+
+const MAX_ROUNDING_ERROR = 0.005;
 
 export interface Figure {
   label: string;
@@ -29,10 +32,16 @@ export function formatRatio(ratio: number | null, language: Language): string {
   return ratio === null ? NO_VALUE : formatPercent(ratio, language);
 }
 
+/** Shows a third decimal where two would round a figure onto a flag's threshold: 0.902. */
 export function formatStatistic(statistic: Statistic, language: Language): string {
   if (!statistic.ok) return NO_VALUE;
+  const isRoundedTo = (target: number) => {
+    const distance = Math.abs(statistic.value - target);
+    return distance > TOLERANCE && distance <= MAX_ROUNDING_ERROR + TOLERANCE;
+  };
   // A tiny negative value would be formatted as "-0.00".
-  return formatFixed(Math.abs(statistic.value) < 0.005 ? 0 : statistic.value, language);
+  const value = Math.abs(statistic.value) < MAX_ROUNDING_ERROR ? 0 : statistic.value;
+  return formatFixed(value, language, FLAG_THRESHOLDS.some(isRoundedTo) ? 3 : 2);
 }
 
 /** As in "p 0.70 · D 0.44". */

@@ -19,7 +19,7 @@ interface Response {
   getCount(tally: AnswerTally): number;
 }
 
-export interface DistributionRow extends Omit<Response, 'getCount'> {
+interface DistributionRow extends Omit<Response, 'getCount'> {
   /** The share of everyone who was given the question. */
   ratio: number;
   valueText: string;

@@ -3,7 +3,7 @@ import type { ClassReport } from '../domain/analysis/classReport';
 import type { Standing, StudentIdentity } from '../domain/analysis/rankExam';
 import { getScoreRatio } from '../domain/analysis/ranking';
 import { isOverallProvisional, type StudentProgress } from '../domain/analysis/studentProgress';
-import { type Figure, formatRatio, type Locale } from './describeItemAnalysis';
+import { type Figure, formatRatio, type Locale, NO_VALUE } from './describeItemAnalysis';
 import { formatPercent } from './formatNumbers';
 
 export function getStudentName({ student, studentNumber }: StudentIdentity, { t }: Locale): string {
@@ -22,6 +22,10 @@ export function describeStatus(standing: Standing, { t }: Locale): string {
   if (standing.status !== 'incomplete') return t(`analysis.standings.${standing.status}`);
   const { incompleteReasons } = standing.score;
   return incompleteReasons.map(reason => t(`grading.reasons.${reason}`)).join(', ');
+}
+
+export function formatOverall({ overallRatio }: StudentProgress, { language }: Locale): string {
+  return overallRatio === null ? NO_VALUE : formatPercent(overallRatio, language, 1);
 }
 
 export function describeConcerns({ concerns }: StudentProgress, { t }: Locale): string {
@@ -45,7 +49,7 @@ export function listStudentFigures(report: ClassReport, progress: StudentProgres
   return [
     {
       label: t(`analysis.student.${overallLabel}`),
-      value: formatRatio(progress.overallRatio, language),
+      value: formatOverall(progress, locale),
     },
     { label: t('analysis.class.average'), value: formatRatio(report.meanRatio, language) },
     describeAttendance(progress, locale),

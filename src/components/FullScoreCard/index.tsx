@@ -42,8 +42,9 @@ export function FullScoreCard({ scorers, maxPoints, size = 'regular' }: FullScor
   if (scorers.length === 0) return null;
 
   const { cardClass, titleClass, textClass, scoreClass, confettiSize } = SIZES[size];
-  const layout = getMedalLayout(size, scorers.length);
-  const otherNames = scorers.slice(MAX_MEDAL_COUNT).map(scorer => scorer.name);
+  const names = scorers.map(scorer => scorer.name);
+  const layout = getMedalLayout(size, names);
+  const otherNames = names.slice(MAX_MEDAL_COUNT);
   const pointsText = formatPoints(maxPoints, language);
   const textProps = { variant: 'custom', color: 'on-gold' } as const;
   return (
@@ -70,7 +71,7 @@ export function FullScoreCard({ scorers, maxPoints, size = 'regular' }: FullScor
         )}
       </View>
       <View role="list" className="flex-row flex-wrap justify-center gap-y-4">
-        {scorers.slice(0, MAX_MEDAL_COUNT).map(({ name }, index) => (
+        {names.slice(0, MAX_MEDAL_COUNT).map((name, index) => (
           <NamedMedal key={index} name={name} layout={layout} />
         ))}
       </View>

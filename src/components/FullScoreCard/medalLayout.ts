@@ -35,6 +35,37 @@ const LAYOUTS: Record<ResultsSize, (MedalLayout & { maxCount: number })[]> = {
   ],
 };
 
-export function getMedalLayout(size: ResultsSize, scorerCount: number): MedalLayout {
-  return LAYOUTS[size].filter(layout => scorerCount <= layout.maxCount)[0];
+/** Replaces three medals abreast when a name would not fit under its medal. */
+const STACKED_LAYOUT: MedalLayout = {
+  diameter: 68,
+  fontSize: 18,
+  cellWidth: 340,
+  minColumnCount: 1,
+  isNameBeside: true,
+};
+
+export const MAX_NAME_LINES = 3;
+/** The longest words that fit a third and a quarter of a phone's width. */
+const MAX_WORD_LENGTHS = { third: 11, quarter: 9 };
+
+function splitWords(name: string): string[] {
+  return name.trim().split(/\s+/);
+}
+
+function isLongName(name: string, maxWordLength: number): boolean {
+  const words = splitWords(name);
+  return words.length > MAX_NAME_LINES || words.some(word => word.length > maxWordLength);
+}
+
+/** A name that could break inside a word, or lose its last word, is set as two truncated lines. */
+export function splitLongName(name: string): string[] {
+  const words = splitWords(name);
+  if (words.length === 1 || !isLongName(name, MAX_WORD_LENGTHS.quarter)) return [name];
+  return [words.slice(0, -1).join(' '), words[words.length - 1]];
+}
+
+export function getMedalLayout(size: ResultsSize, names: readonly string[]): MedalLayout {
+  const hasLongName = names.some(name => isLongName(name, MAX_WORD_LENGTHS.third));
+  if (size === 'regular' && names.length === 3 && hasLongName) return STACKED_LAYOUT;
+  return LAYOUTS[size].filter(layout => names.length <= layout.maxCount)[0];
 }

@@ -5,6 +5,7 @@ import { type ItemStatistics, MIN_SAMPLE_SIZE } from './itemStatistics';
 const MIN_DIFFICULTY = 0.2;
 const MAX_DIFFICULTY = 0.9;
 const MIN_DISCRIMINATION = 0.2;
+export const FLAG_THRESHOLDS = [MIN_DIFFICULTY, MAX_DIFFICULTY, MIN_DISCRIMINATION];
 
 type ItemFlagKind = 'checkKey' | 'tooHard' | 'tooEasy' | 'lowDiscrimination' | 'unusedDistractor';
 

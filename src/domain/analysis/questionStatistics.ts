@@ -9,7 +9,7 @@ const HARD_BELOW = 0.4;
 const EASY_ABOVE = 0.75;
 
 /** How a bank question did in one exam. */
-export interface QuestionUse extends ItemAnalysis {
+interface QuestionUse extends ItemAnalysis {
   exam: Exam;
 }
 
@@ -21,7 +21,7 @@ export interface QuestionStatistics {
   uses: QuestionUse[];
 }
 
-export type DifficultyRating =
+type DifficultyRating =
   { level: Difficulty; isMeasured: boolean } | { level: 'untested'; isMeasured: false };
 
 function listQuestionUses(gradedExam: GradedExam): QuestionUse[] {

@@ -26,11 +26,11 @@ export interface IncompleteStanding extends BaseStanding, Pick<GradedResult, 're
   status: 'incomplete';
 }
 
-export interface MissingStanding extends BaseStanding {
+interface MissingStanding extends BaseStanding {
   status: 'absent' | 'excused' | 'noSheet';
 }
 
-export type UnrankedStanding = IncompleteStanding | MissingStanding;
+type UnrankedStanding = IncompleteStanding | MissingStanding;
 
 /** Where one student stands in one exam. */
 export type Standing = RankedStanding | UnrankedStanding;

@@ -94,6 +94,14 @@ describe('student PDFs', () => {
     expect(namesByPage).toEqual(NAMES.map(name => [name]));
   });
 
+  test('report progress that rises to 1', async () => {
+    const shares: number[] = [];
+    const reportProgress = async (completed, total) => void shares.push(completed / total);
+    const options = { students: report.students, includesAnswers: false };
+    await buildStudentPdf({ ...context, reportProgress }, report, options);
+    expect(shares).toEqual([0, 1, 2, 4, 5, 6].map(sixths => expect.closeTo(sixths / 6)));
+  });
+
   test.each([true, false])(
     'show the questions only if includesAnswers (%s)',
     async includesAnswers => {

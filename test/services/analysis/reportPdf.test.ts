@@ -55,3 +55,9 @@ test.each(['ışğİŞĞ', 'Παπαδοπούλου', 'Шостакович'])(
   };
   expect(await countInkPixels(name)).toBeGreaterThan((await countInkPixels('')) + 5 * name.length);
 });
+
+test('a narrow column widens for the longest word of its header', async () => {
+  const columns = [{ header: 'Name', weight: 20 }, { header: 'Comprehensive final' }];
+  const [page] = await extractPdfText(await buildPdf({ kind: 'table', columns, rows: [['', '']] }));
+  expect(page).toContain('Comprehensive');
+});

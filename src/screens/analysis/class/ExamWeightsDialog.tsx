@@ -60,7 +60,6 @@ export function ExamWeightsDialog({ initialWeights, onClose }: ExamWeightsDialog
             value={weight}
             min={0}
             max={MAX_EXAM_WEIGHT}
-            step={5}
             onChange={value => setEditsByExamId({ ...editsByExamId, [exam.id]: value })}
           />
         </View>

@@ -8,8 +8,11 @@ import {
 } from '../../../domain/analysis/studentProgress';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
-import { formatStanding, getStudentName } from '../../../i18n/describeStudentProgress';
+import {
+  formatOverall,
+  formatStanding,
+  getStudentName,
+} from '../../../i18n/describeStudentProgress';
 import { StudentTags } from '../StudentTags';
 
 const MAX_LISTED_EXAM_COUNT = 3;
@@ -41,7 +44,7 @@ export function ProgressRow({ progress, hasRoster, onPress }: ProgressRowProps) 
             </View>
           )}
           <View className={isWide ? 'min-w-20 items-end' : 'items-end'}>
-            <AppText variant="heading">{formatRatio(overallRatio, locale.language)}</AppText>
+            <AppText variant="heading">{formatOverall(progress, locale)}</AppText>
             {isOverallProvisional(progress) && (
               <AppText variant="caption" color="muted">
                 {locale.t('analysis.class.provisional')}

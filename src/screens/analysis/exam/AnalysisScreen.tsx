@@ -16,8 +16,10 @@ import type { ExamReport } from '../../../services/analysis/examReport';
 import { ExamExportMenu } from './ExamExportMenu';
 import { ExamOverview } from './ExamOverview';
 import { NoResultsState } from './NoResultsState';
-import { useOutcomesContent, useQuestionsContent, useStudentsContent } from './segmentContent';
 import { UncountedNotice } from './UncountedNotice';
+import { useOutcomesContent } from './useOutcomesContent';
+import { useQuestionsContent } from './useQuestionsContent';
+import { useStudentsContent } from './useStudentsContent';
 
 interface VersionSelectorProps {
   versions: readonly VersionAnalysis[];

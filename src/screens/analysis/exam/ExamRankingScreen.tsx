@@ -12,13 +12,14 @@ import { useRankedEntries } from './useRankedEntries';
 
 function RankingList({ ranking }: { ranking: ExamRanking }) {
   const { entries, openStudentReport } = useRankedEntries(ranking);
-  const { ranked, unranked, summary, maxPoints, gradedExam } = ranking;
+  const { summary, maxPoints } = ranking;
+  const { gradedResults, roster } = ranking.gradedExam;
   if (!summary) return <NoResultsState ranking={ranking} />;
   return (
     <RankedResults
       entries={entries}
-      participantCount={gradedExam.gradedResults.length}
-      rosterCount={gradedExam.roster.length > 0 ? ranked.length + unranked.length : 0}
+      participantCount={gradedResults.length}
+      rosterCount={roster.length > 0 ? Math.max(roster.length, gradedResults.length) : 0}
       averagePoints={summary.mean}
       maxPoints={maxPoints}
       header={<UncountedNotice ranking={ranking} />}

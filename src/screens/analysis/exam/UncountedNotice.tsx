@@ -6,14 +6,17 @@ import { groupBy } from '../../../domain/common/collections';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
 
-/** Says how many students the figures leave out and why, and leads to their list. */
+/** Counts incomplete results, or else students without one, and leads to the list of both. */
 export function UncountedNotice({ ranking }: { ranking: ExamRanking }) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { unranked, gradedExam } = ranking;
   if (unranked.length === 0) return null;
 
-  const standingsByReason = groupBy(unranked, standing =>
+  const incomplete = unranked.filter(standing => standing.status === 'incomplete');
+  const hasIncomplete = incomplete.length > 0;
+  const summarized = hasIncomplete ? incomplete : unranked;
+  const standingsByReason = groupBy(summarized, standing =>
     standing.status === 'incomplete' ? standing.score.incompleteReasons[0] : standing.status,
   );
   const reasons = [...standingsByReason].map(([reason, standings]) =>
@@ -21,8 +24,10 @@ export function UncountedNotice({ ranking }: { ranking: ExamRanking }) {
   );
   return (
     <ListRow
-      icon={unranked[0].status === 'incomplete' ? CircleAlert : UserX}
-      title={t('analysis.leftOut.count', { count: unranked.length })}
+      icon={hasIncomplete ? CircleAlert : UserX}
+      title={t(`analysis.leftOut.${hasIncomplete ? 'sheetCount' : 'studentCount'}`, {
+        count: summarized.length,
+      })}
       subtitle={reasons.join(' · ')}
       onPress={() => navigation.navigate('UncountedStudents', { examId: gradedExam.exam.id })}
     />

@@ -8,6 +8,7 @@ import { createRange } from '../../../domain/common/collections';
 import { formatRatio, type Locale } from '../../../i18n/describeItemAnalysis';
 import {
   describeConcerns,
+  formatOverall,
   formatStanding,
   listClassFigures,
 } from '../../../i18n/describeStudentProgress';
@@ -26,10 +27,10 @@ import {
 const MAX_PORTRAIT_EXAM_COUNT = 3;
 const MAX_EXAMS_PER_TABLE = 7;
 
-function getOverallCell(progress: StudentProgress, { t, language }: Locale): ReportCell {
+function getOverallCell(progress: StudentProgress, locale: Locale): ReportCell {
   return isOverallProvisional(progress)
-    ? { text: t('analysis.standings.incomplete'), tone: 'muted' }
-    : { text: formatRatio(progress.overallRatio, language), isBold: true };
+    ? { text: locale.t('analysis.standings.incomplete'), tone: 'muted' }
+    : { text: formatOverall(progress, locale), isBold: true };
 }
 
 function buildExamSection({ exams }: ClassReport, locale: Locale): ReportBlock[] {

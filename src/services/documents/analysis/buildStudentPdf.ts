@@ -111,18 +111,18 @@ export async function buildStudentPdf(
   report: ClassReport,
   { students, includesAnswers }: StudentPdfOptions,
 ): Promise<Uint8Array> {
-  const writer = await createReportWriter(context, { title: context.t('analysis.student.title') });
+  const writer = await createReportWriter(context, {
+    title: context.t('analysis.student.title'),
+    reportCount: students.length,
+  });
   const buildAnswerSection = createAnswerSectionBuilder(context);
-  for (const [index, progress] of students.entries()) {
+  for (const progress of students) {
     const answerBlocks = includesAnswers ? progress.exams.flatMap(buildAnswerSection) : [];
-    await writer.appendReport(
-      {
-        title: getStudentName(progress, context),
-        subtitle: `${progress.studentNumber} · ${formatCourseLine(report.course)}`,
-        blocks: [...buildSummaryBlocks(report, progress, context), ...answerBlocks],
-      },
-      () => context.reportProgress(index, students.length),
-    );
+    await writer.appendReport({
+      title: getStudentName(progress, context),
+      subtitle: `${progress.studentNumber} · ${formatCourseLine(report.course)}`,
+      blocks: [...buildSummaryBlocks(report, progress, context), ...answerBlocks],
+    });
   }
   return writer.save();
 }

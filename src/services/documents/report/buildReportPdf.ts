@@ -55,32 +55,45 @@ function drawFooter(canvas: PdfCanvas, frame: Frame, y: number, [left, right]: [
   canvas.drawText(left, { ...style, x: frame.left, maxWidth: frame.width - rightWidth - 24 });
 }
 
+interface ReportWriterOptions extends Pick<Report, 'title' | 'orientation'> {
+  /** The number of reports that progress is spread over. */
+  reportCount?: number;
+}
+
 /** Starts a PDF to which reports are appended. Each has its own title and page numbers. */
 export async function createReportWriter(
   context: DocumentContext,
-  { title, orientation }: Pick<Report, 'title' | 'orientation'>,
+  { title, orientation, reportCount = 1 }: ReportWriterOptions,
 ) {
   const pdf = await createPdfDocument(context, { title, orientation });
   const frame = { ...pdf, left: PAGE_MARGIN, width: pdf.pageSize.width - 2 * PAGE_MARGIN };
   const contentHeight = pdf.pageSize.height - 2 * PAGE_MARGIN - FOOTER_HEIGHT;
   const footerY = pdf.pageSize.height - PAGE_MARGIN + FOOTER_HEIGHT / 2;
   const date = formatDay(context.now, context.language);
+  let appendedCount = 0;
 
-  async function appendReport(report: Report, reportProgress = context.reportProgress) {
+  // Drawing is the first half of the progress, and compressing the pages is the second.
+  async function appendReport(report: Report): Promise<void> {
     const pages = layOutSections(frame, report, context.institution).flatMap(bands =>
       paginateBands(bands, contentHeight),
     );
     const runningTitle = [report.title, report.subtitle].filter(Boolean).join(' · ');
     for (const [index, bands] of pages.entries()) {
-      await reportProgress(index, pages.length);
+      const drawnShare = (appendedCount + index / pages.length) / reportCount;
+      await context.reportProgress(Math.min(1, drawnShare), 2);
       const canvas = pdf.addPage();
       for (const { band, top } of bands) band.draw(canvas, PAGE_MARGIN + top);
       const pageText = context.t('analysis.pdf.page', { page: index + 1, total: pages.length });
       drawFooter(canvas, frame, footerY, [runningTitle, `${date} · ${pageText}`]);
     }
+    appendedCount++;
   }
 
-  return { appendReport, save: pdf.save };
+  return {
+    appendReport,
+    save: () =>
+      pdf.save((savedCount, pageCount) => context.reportProgress(1 + savedCount / pageCount, 2)),
+  };
 }
 
 export async function buildReportPdf(

@@ -1,6 +1,6 @@
 import type { Band } from './band';
 
-export interface PositionedBand {
+interface PositionedBand {
   band: Band;
   /** Measured from the top of the page's content. */
   top: number;

@@ -21,11 +21,27 @@ interface WrappedCell {
   options: Omit<TextOptions, 'y'>;
 }
 
-function layOutColumns(frame: Frame, columns: readonly ReportColumn[]): ColumnBox[] {
+/** Widths follow the weights, but a column widens so that no word of its header breaks. */
+function computeColumnWidths(frame: Frame, columns: readonly ReportColumn[]): number[] {
   const totalWeight = sumBy(columns, column => column.weight ?? 1);
-  let left = frame.left;
-  return columns.map(({ weight = 1, align = 'left' }) => {
+  const sizes = columns.map(({ header, weight = 1 }) => {
     const width = (frame.width * weight) / totalWeight;
+    const wordWidths = header.split(/\s/).map(word => frame.measureText(word, HEADER_STYLE));
+    return { width, slack: width - Math.ceil(Math.max(...wordWidths)) - 2 * CELL_PADDING };
+  });
+  const shortfall = sumBy(sizes, ({ slack }) => Math.max(0, -slack));
+  const surplus = sumBy(sizes, ({ slack }) => Math.max(0, slack));
+  // The other columns keep at least half of their slack, which their cells need.
+  if (shortfall >= surplus / 2) return sizes.map(({ width }) => width);
+  return sizes.map(
+    ({ width, slack }) => width - (slack < 0 ? slack : (slack * shortfall) / surplus),
+  );
+}
+
+function layOutColumns(frame: Frame, columns: readonly ReportColumn[]): ColumnBox[] {
+  let left = frame.left;
+  return computeColumnWidths(frame, columns).map((width, index) => {
+    const { align = 'left' } = columns[index];
     const textWidth = width - 2 * CELL_PADDING;
     const x = left + CELL_PADDING + textWidth * ALIGNMENT_SHARES[align];
     left += width;
