@@ -170,6 +170,18 @@ describe('a key-only exam', () => {
     expect((await loadExam()).current.items.map(item => item.points)).toEqual([100, 200, 300, 100]);
   });
 
+  test('an added booklet gets the points of booklet A', async () => {
+    const { workspace, examId, loadExam, first } = await setUpKeyOnlyExam();
+    const items = first.items.map((item, index) => ({ ...item, points: 100 * (index + 1) }));
+    await reviseExam(workspace, { examId, items }, random);
+    const content = buildValidKeyOnlyContent([{ key: 'ABC' }, { key: 'CBA' }]);
+    const details = { ...DETAILS, bookletCount: 2 };
+    await saveKeyOnlyExam(workspace, { examId, courseId: COURSE_ID, details, content });
+    expect((await loadExam()).current.items.slice(3).map(item => item.points)).toEqual([
+      100, 200, 300,
+    ]);
+  });
+
   test('the key PDF shows the corrected key', async () => {
     const { workspace, examId, first } = await setUpKeyOnlyExam();
     await markExported(workspace, first);

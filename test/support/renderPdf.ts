@@ -3,7 +3,7 @@ import type { PDFPageProxy } from 'pdfjs-dist';
 
 const POINTS_PER_INCH = 72;
 
-export interface RenderedPage {
+interface RenderedPage {
   width: number;
   height: number;
   /** One byte a pixel, row by row: 0 is black and 255 is white. */

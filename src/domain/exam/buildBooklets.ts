@@ -6,7 +6,7 @@ import { BOOKLET_LETTERS, type ExamItem, type GenerationContent } from './record
 /** At worst one order in four is unused, so this many draws all miss with probability 1e-25. */
 const MAX_DRAW_COUNT = 200;
 
-export interface BookletOptions {
+interface BookletOptions {
   bookletCount: number;
   shufflesOptions: boolean;
 }

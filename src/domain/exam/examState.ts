@@ -1,7 +1,7 @@
 import type { GradedExam } from '../grading/gradeExam';
 import type { ExamGeneration } from './records';
 
-export type ExamState = 'draft' | 'generated' | 'graded';
+type ExamState = 'draft' | 'generated' | 'graded';
 
 export function getExamState({ exam, results }: Pick<GradedExam, 'exam' | 'results'>): ExamState {
   if (exam.currentGenerationId === null) return 'draft';

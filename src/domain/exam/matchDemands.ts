@@ -1,7 +1,7 @@
 import { sumBy } from '../common/collections';
 
 /** Asks for `count` of its `candidates`, preferring earlier ones. */
-export interface Demand<Candidate> {
+interface Demand<Candidate> {
   count: number;
   candidates: readonly Candidate[];
 }

@@ -60,8 +60,10 @@ function GeneratedExam({ gradedExam, currentGeneration, requestedSegment }: Gene
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { exam, generations, results, roster } = gradedExam;
-  const [generationId, setGenerationId] = useState(currentGeneration.id);
-  const generation = generations.find(({ id }) => id === generationId) ?? currentGeneration;
+  // A choice of version lapses when a new one becomes current.
+  const [choice, setChoice] = useState<{ chosenId: string; currentId: string } | null>(null);
+  const chosenId = choice?.currentId === currentGeneration.id ? choice.chosenId : null;
+  const generation = generations.find(({ id }) => id === chosenId) ?? currentGeneration;
   const defaultSegment = results.length > 0 ? 'results' : 'paper';
   const segment = EXAM_SEGMENTS.find(name => name === requestedSegment) ?? defaultSegment;
 
@@ -84,7 +86,11 @@ function GeneratedExam({ gradedExam, currentGeneration, requestedSegment }: Gene
       {segment === 'results' ? (
         <ResultShortcuts examId={exam.id} />
       ) : (
-        <VersionField gradedExam={gradedExam} generation={generation} onChange={setGenerationId} />
+        <VersionField
+          gradedExam={gradedExam}
+          generation={generation}
+          onChange={id => setChoice({ chosenId: id, currentId: currentGeneration.id })}
+        />
       )}
     </>
   );
@@ -134,7 +140,6 @@ export function ExamScreen({ route }: ScreenProps<'Exam'>) {
           if (!generation) return <DraftExam gradedExam={gradedExam} />;
           return (
             <GeneratedExam
-              key={generation.id}
               gradedExam={gradedExam}
               currentGeneration={generation}
               requestedSegment={route.params.segment}

@@ -16,7 +16,7 @@ import {
   putGeneration,
 } from './generations';
 
-export interface BankExamInput extends ExamInput {
+interface BankExamInput extends ExamInput {
   blueprint: Blueprint;
 }
 

@@ -37,8 +37,10 @@ export function inheritItemDetails(
 
   const items = listItemSets(typed).flatMap((itemSet, setIndex) =>
     itemSet.map((item, index) => {
-      const precursor = previousSets.at(setIndex)?.at(index);
+      const precursor = (previousSets.at(setIndex) ?? previousSets[0]).at(index);
       if (precursor?.type !== item.type) return item;
+      // An added booklet takes booklet A's points, so that their totals are equal.
+      if (setIndex >= previousSets.length) return { ...item, points: precursor.points };
       const currentKey = keyedItems.get(precursor.id)?.acceptedOptionIndexes[0] ?? null;
       const isUnchanged =
         item.optionCount === precursor.optionCount &&

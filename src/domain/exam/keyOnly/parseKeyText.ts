@@ -16,13 +16,13 @@ export type OrderTextFailure =
   | { cause: 'orderLength'; actualCount: number; expectedCount: number }
   | { cause: 'missingNumber'; number: number };
 
-export interface OrderEntry {
+interface OrderEntry {
   /** The question's index in booklet A. */
   sourceIndex: number;
   optionOrder: number[];
 }
 
-export interface KeyShape {
+interface KeyShape {
   bubbleQuestionCount: number;
   writtenCount: number;
   optionCount: number;

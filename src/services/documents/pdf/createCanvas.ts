@@ -23,7 +23,7 @@ import type {
 } from './types';
 
 /** The height of DejaVu's capitals and digits, at font size 1. */
-export const CAP_HEIGHT = 0.729;
+const CAP_HEIGHT = 0.729;
 
 const ALIGN_FACTORS = { left: 0, center: 0.5, right: 1 };
 const BASELINE_OFFSETS = { baseline: 0, middle: CAP_HEIGHT / 2, top: CAP_HEIGHT };

@@ -13,7 +13,7 @@ import type { FontFace, PdfForm, PdfPicture, Point, Size } from './types';
 const MIN_COMPRESSED_LENGTH = 2048;
 const PNG_FIRST_BYTE = 0x89;
 
-export interface PdfDocumentOptions {
+interface PdfDocumentOptions {
   title: string;
   /** Defaults to the context's. */
   paperSize?: PaperSize;
