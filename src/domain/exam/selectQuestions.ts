@@ -1,5 +1,5 @@
 import type { Question, QuestionType } from '../bank/records';
-import { indexBy } from '../common/collections';
+import { groupBy, indexBy } from '../common/collections';
 import { type RandomSource, shuffleItems } from '../common/random';
 import type { Result } from '../common/result';
 import {
@@ -9,7 +9,7 @@ import {
   type QuestionPool,
 } from './blueprint';
 import { matchDemands, type Shortage } from './matchDemands';
-import { type Blueprint, MAX_EXAM_QUESTION_COUNT } from './records';
+import { type Blueprint, MAX_EXAM_QUESTION_COUNT, type RuleCriteria } from './records';
 
 const TYPE_ORDER: QuestionType[] = ['mc', 'tf', 'short'];
 
@@ -25,13 +25,27 @@ function checkQuestionCount(questionCount: number): Selection | null {
   return questionCount > MAX_EXAM_QUESTION_COUNT ? { ok: false, cause: 'tooManyQuestions' } : null;
 }
 
+/** Indexes `pool`, so that a rule with a topic or a week does not scan the whole bank. */
+function createQuestionFinder(pool: QuestionPool): (criteria: RuleCriteria) => Question[] {
+  const questionsByTopic = groupBy(pool.questions, question => question.topic);
+  const questionsByWeek = groupBy(pool.questions, question => question.week);
+
+  function narrowQuestions({ topic, week }: RuleCriteria): Question[] {
+    if (topic !== null) return questionsByTopic.get(topic) ?? [];
+    return week === null ? pool.questions : (questionsByWeek.get(week) ?? []);
+  }
+  return criteria =>
+    findMatchingQuestions({ ...pool, questions: narrowQuestions(criteria) }, criteria);
+}
+
 function selectByRules(pool: QuestionPool, blueprint: Blueprint, random: RandomSource): Selection {
   const allowedPool = excludeExams(pool, blueprint.avoidedExamIds);
   const shuffledPool = { ...allowedPool, questions: shuffleItems(allowedPool.questions, random) };
+  const findCandidates = createQuestionFinder(shuffledPool);
   const { matched, shortages } = matchDemands(
     blueprint.rules.map(rule => ({
       count: rule.count,
-      candidates: findMatchingQuestions(shuffledPool, rule),
+      candidates: findCandidates(rule),
     })),
   );
   if (shortages.length > 0) return { ok: false, cause: 'shortage', shortages };
