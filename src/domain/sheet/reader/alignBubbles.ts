@@ -28,6 +28,7 @@ export interface AlignedBubble extends Displacement {
   ringContrast: number;
   /** False when the offset comes from the neighbours, as it does for most filled bubbles. */
   isRingFound: boolean;
+  isRingComplete: boolean;
   /** True when the ring was not looked for, because the paper around it is flat. */
   isSkipped: boolean;
 }
@@ -44,7 +45,7 @@ export function fitBubble(
 ): AlignedBubble {
   const { x, y, radius } = bubble;
   const frame = createBubbleFrame(input.homography, x + offset.x, y + offset.y, radius);
-  const { shiftX, shiftY, contrast, error } = fitRing(input.image, frame);
+  const { shiftX, shiftY, contrast, isComplete, error } = fitRing(input.image, frame);
   const offsetX = offset.x + shiftX * radius;
   const offsetY = offset.y + shiftY * radius;
   const isCentred = shiftX * shiftX + shiftY * shiftY <= REFIT_SHIFT * REFIT_SHIFT;
@@ -53,7 +54,17 @@ export function fitBubble(
     return fitBubble(input, bubble, { x: offsetX, y: offsetY }, false);
   }
   const isRingFound = isVisible && isCentred && error <= MAX_FIT_ERROR;
-  return { x, y, radius, offsetX, offsetY, ringContrast: contrast, isRingFound, isSkipped: false };
+  return {
+    x,
+    y,
+    radius,
+    offsetX,
+    offsetY,
+    ringContrast: contrast,
+    isRingFound,
+    isRingComplete: isComplete,
+    isSkipped: false,
+  };
 }
 
 /** The mean offset of those of `indexes` whose ring has been found, or null when there is none. */
@@ -94,7 +105,8 @@ function searchCluster(input: AlignmentInput, cluster: Bubble[], expected: Point
       Math.hypot(offset.x - expected.x, offset.y - expected.y) > MAX_SEARCH_DISTANCE * radius
     )
       continue;
-    const isAtExpectedOffset = x === 0 && y === 0 && fits.length > cluster.length / 2;
+    const completeCount = fits.filter(fit => fit.isRingComplete).length;
+    const isAtExpectedOffset = x === 0 && y === 0 && completeCount > cluster.length / 2;
     if (isAtExpectedOffset) return offset;
     const contrastSum = sumBy(fits, fit => fit.ringContrast);
     if (contrastSum > best.contrastSum) best = { offset, contrastSum };
@@ -135,6 +147,7 @@ function followRings(
           offsetY,
           ringContrast: 0,
           isRingFound: false,
+          isRingComplete: false,
           isSkipped: true,
         });
         isFlat = false;

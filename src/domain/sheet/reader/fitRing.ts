@@ -33,6 +33,8 @@ interface RingFit {
   shiftY: number;
   /** How much darker the ring is than both its sides, as a fraction of the light. */
   contrast: number;
+  /** False when some diameter barely meets a line, as between a letter and its neighbour's ring. */
+  isComplete: boolean;
   /** The disagreement between the four diameters, in radii. */
   error: number;
 }
@@ -75,8 +77,11 @@ export function fitRing(image: GreyImage, frame: BubbleFrame): RingFit {
   let shiftX = 0;
   let shiftY = 0;
   let contrast = 0;
+  let minContrast = 1;
   for (let index = 0; index < 4; index++) {
-    contrast += fitDiameter(index) / 4;
+    const diameterContrast = fitDiameter(index);
+    contrast += diameterContrast / 4;
+    minContrast = Math.min(minContrast, diameterContrast);
     shiftX += (shifts[index] * DIRECTIONS[index].x) / 2;
     shiftY += (shifts[index] * DIRECTIONS[index].y) / 2;
   }
@@ -85,5 +90,5 @@ export function fitRing(image: GreyImage, frame: BubbleFrame): RingFit {
     const { x, y } = DIRECTIONS[index];
     error += Math.abs(shifts[index] - shiftX * x - shiftY * y) / 4;
   }
-  return { shiftX, shiftY, contrast, error };
+  return { shiftX, shiftY, contrast, isComplete: minContrast > contrast / 2, error };
 }
