@@ -1,13 +1,16 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
+import { ConnectionError } from '../../contract/errors';
 import { isBackupRecent } from '../../domain/sync/backupReminder';
 import { useBackupState } from '../../hooks/queries/backup';
 import { useConflictCount, useSyncStatus } from '../../hooks/queries/sync';
 import { useAccountServices } from '../../hooks/useAccountServices';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
+import { describeError } from '../../i18n/describeError';
 import { ActionCard } from './ActionCard';
 import { ConflictLogRow } from './conflicts/ConflictLogRow';
 import { RemovedFromServerNotice } from './RemovedFromServerNotice';
@@ -40,7 +43,15 @@ function ProtectionOffer() {
   );
 }
 
-/** On Courses: offers sync and backup while there is neither, and points to unsettled conflicts. */
+/** A lost connection passes by itself, so only other failures are shown. */
+function SyncFailureNotice() {
+  const { t } = useLocale();
+  const { phase, error } = useSyncStatus();
+  if (phase !== 'failed' || error instanceof ConnectionError) return null;
+  return <Notice tone="caution" title={t('sync.failedTitle')} message={describeError(error, t)} />;
+}
+
+/** On Courses: offers sync and backup while there is neither, and says when sync needs the user. */
 export function BackupReminder() {
   const { clock } = useAccountServices().workspace;
   const { isEnabled } = useSyncStatus();
@@ -57,6 +68,7 @@ export function BackupReminder() {
           <ConflictLogRow />
         </RowGroup>
       )}
+      <SyncFailureNotice />
       <RemovedFromServerNotice />
       {isUnprotected && <ProtectionOffer />}
     </>

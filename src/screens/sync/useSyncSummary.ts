@@ -6,9 +6,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Tone } from '../../components/Tag';
+import { toIsoDate } from '../../domain/common/time';
 import { type SyncPhase, useSyncStatus } from '../../hooks/queries/sync';
+import { useAccountServices } from '../../hooks/useAccountServices';
 import { useLocale } from '../../hooks/useLocale';
-import { formatDayAndTime } from '../../i18n/formatDates';
+import { formatClockTime, formatDayAndTime } from '../../i18n/formatDates';
 
 const PHASE_STYLES: Record<SyncPhase, { icon: LucideIcon; tone: Tone }> = {
   off: { icon: RefreshCw, tone: 'neutral' },
@@ -23,12 +25,17 @@ const PHASE_STYLES: Record<SyncPhase, { icon: LucideIcon; tone: Tone }> = {
 /** The state of sync in words. `detail` is the one fact that matters most. */
 export function useSyncSummary() {
   const { t, language } = useLocale();
+  const { clock } = useAccountServices().workspace;
   const { phase, waitingCount, lastSyncedAt } = useSyncStatus();
   const waiting = t('sync.waiting', { count: waitingCount });
-  const lastSync =
-    lastSyncedAt === null
-      ? t('sync.neverSynced')
+
+  function describeLastSync(): string {
+    if (lastSyncedAt === null) return t('sync.neverSynced');
+    return toIsoDate(lastSyncedAt) === toIsoDate(clock.now())
+      ? t('sync.lastSyncedToday', { time: formatClockTime(lastSyncedAt, language) })
       : t('sync.lastSynced', { time: formatDayAndTime(lastSyncedAt, language) });
+  }
+  const lastSync = describeLastSync();
   const detailWhileOn = waitingCount > 0 ? waiting : lastSync;
   return {
     ...PHASE_STYLES[phase],

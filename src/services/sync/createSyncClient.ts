@@ -15,6 +15,8 @@ import { listRecoveryCodes, setCurrentRecoveryCode } from './recoveryCodes';
 import { syncFiles } from './syncFiles';
 import { syncRecords } from './syncRecords';
 
+const MAX_CONCURRENT_TRANSFERS = 4;
+
 export interface SyncClientOptions {
   replica: Replica;
   platform: Pick<AppPlatform, 'cipher' | 'getRandomBytes'>;
@@ -34,6 +36,7 @@ interface RoundControls {
 export function createSyncClient({ replica, platform, callEndpoint, createId }: SyncClientOptions) {
   const { cipher } = platform;
   let codec: BlobCodec | null = null;
+  let concurrency = MAX_CONCURRENT_TRANSFERS;
 
   async function tryLink(remote: WrappedSyncKey, recoveryCode: string): Promise<boolean> {
     const syncLink = await unwrapSyncKey(cipher, remote, recoveryCode);
@@ -91,8 +94,12 @@ export function createSyncClient({ replica, platform, callEndpoint, createId }: 
     const connection = { replica, workspaceId: link.workspaceId, codec, callEndpoint, onProgress };
     try {
       await syncRecords(connection);
-      return await syncFiles(connection, shouldPauseFiles);
+      const outcome = await syncFiles(connection, { concurrency, shouldPause: shouldPauseFiles });
+      concurrency = Math.min(concurrency + 1, MAX_CONCURRENT_TRANSFERS);
+      return outcome;
     } catch (error) {
+      // On a slow link, concurrent chunks all time out where one alone would not.
+      concurrency = 1;
       // The server's word alone never deletes this device's copy.
       if (isRefusedWith(error, syncRefusals.workspaceGone)) {
         await removeLink({ isRemovedFromServer: true });

@@ -33,17 +33,21 @@ function readQueuedPage(replica: Replica, filter: QueueFilter): Promise<RecordVe
 
 async function pushPage(connection: SyncConnection, records: RecordVersion[]): Promise<void> {
   const { replica, workspaceId, codec, callEndpoint } = connection;
+  const blobs = await Promise.all(records.map(codec.encryptRecord));
   const { cursor } = await callEndpoint(syncEndpoints.pushBlobs, {
     workspaceId,
     cursor: await replica.readState('syncCursor'),
-    blobs: await Promise.all(records.map(codec.encryptRecord)),
+    blobs,
   });
+  // A file counts as waiting until its content has followed its record.
+  const pendingUploadCount =
+    ((await replica.readState('pendingUploadCount')) ?? 0) + blobs.filter(blob => blob.file).length;
   await replica.executeBatch([
     ...records.map(({ kind, id, version }) => ({
       sql: DEQUEUE_SQL,
       parameters: [kind, id, version],
     })),
-    ...buildLocalStateStatements({ syncCursor: cursor }),
+    ...buildLocalStateStatements({ syncCursor: cursor, pendingUploadCount }),
   ]);
   connection.onProgress();
 }

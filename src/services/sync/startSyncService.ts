@@ -59,7 +59,8 @@ export async function startSyncService(options: SyncServiceOptions) {
   }
 
   const unsubscribe = replica.subscribeToChanges(() => {
-    if (!store.getState().isEnabled) return;
+    const { isEnabled, pendingDownloadCount } = store.getState();
+    if (!isEnabled && pendingDownloadCount === 0) return;
     hasNewChanges = true;
     scheduleBatch();
   });

@@ -4,19 +4,22 @@ import { listMissingFiles, listStoredFileIds } from '../workspace/fileContents';
 import { downloadFile, type ShouldPause, uploadFile } from './fileTransfers';
 import type { SyncConnection } from './syncConnection';
 
-const CONCURRENT_TRANSFER_COUNT = 3;
+interface TransferOptions {
+  concurrency: number;
+  shouldPause: ShouldPause;
+}
 
 /** Runs `transfer` on a few files at once. After a failure it waits for the others, then rejects. */
 async function transferAll<File>(
   files: File[],
-  shouldPause: ShouldPause,
+  { concurrency, shouldPause }: TransferOptions,
   transfer: (file: File) => Promise<void>,
 ): Promise<void> {
   let nextIndex = 0;
   async function runWorker(): Promise<void> {
     while (nextIndex < files.length && !shouldPause()) await transfer(files[nextIndex++]);
   }
-  const outcomes = await Promise.allSettled(createRange(CONCURRENT_TRANSFER_COUNT).map(runWorker));
+  const outcomes = await Promise.allSettled(createRange(concurrency).map(runWorker));
   const failure = outcomes.find(outcome => outcome.status === 'rejected');
   if (failure) throw failure.reason;
 }
@@ -45,23 +48,27 @@ async function planTransfers({ replica, workspaceId, codec, callEndpoint }: Sync
 /** Uploads and downloads the content of files whose records have been synced. */
 export async function syncFiles(
   connection: SyncConnection,
-  shouldPause: ShouldPause,
+  options: TransferOptions,
 ): Promise<{ unreadableFileCount: number }> {
   const { replica, onProgress } = connection;
   const { uploads, downloads } = await planTransfers(connection);
-
   let pendingUploadCount = uploads.length;
-  await replica.writeState({ pendingUploadCount });
-  await transferAll(uploads, shouldPause, async file => {
-    if (await uploadFile(connection, file, shouldPause)) pendingUploadCount--;
-    await replica.writeState({ pendingUploadCount });
-    onProgress();
-  });
-
   let unreadableFileCount = 0;
-  await transferAll(downloads, shouldPause, async file => {
-    if ((await downloadFile(connection, file, shouldPause)) === 'unreadable') unreadableFileCount++;
-    onProgress();
-  });
+
+  await replica.writeState({ pendingUploadCount });
+  try {
+    await transferAll(uploads, options, async file => {
+      if (await uploadFile(connection, file, options.shouldPause)) pendingUploadCount--;
+      await replica.writeState({ pendingUploadCount });
+      onProgress();
+    });
+  } finally {
+    // Full storage stops uploads, and must not stop downloads.
+    await transferAll(downloads, options, async file => {
+      const outcome = await downloadFile(connection, file, options.shouldPause);
+      if (outcome === 'unreadable') unreadableFileCount++;
+      onProgress();
+    });
+  }
   return { unreadableFileCount };
 }

@@ -7,7 +7,7 @@ interface CachedStatement {
 }
 
 export function wrapWasmDatabase(database: Database): SqlDatabase {
-  // Values are always bound, so the number of distinct statements is small. Closing finalizes them.
+  // Values are always bound, so the number of distinct statements is small.
   const statementsBySql = new Map<string, CachedStatement>();
 
   function prepareStatement(sql: string): CachedStatement {
@@ -45,6 +45,10 @@ export function wrapWasmDatabase(database: Database): SqlDatabase {
         for (const { sql, parameters } of statements) runStatement(sql, parameters);
       });
     },
-    close: async () => database.close(),
+    async close() {
+      // SQLite keeps the file open for as long as a statement is not finalized.
+      statementsBySql.forEach(({ statement }) => statement.finalize());
+      database.close();
+    },
   };
 }
