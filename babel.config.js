@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets-core/plugin',
   ],
+  // Metro implements import() itself; Jest does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

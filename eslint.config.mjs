@@ -36,7 +36,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.config.js', '.*.{js,cjs}'],
+    files: ['*.config.js', '**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

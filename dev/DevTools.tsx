@@ -5,6 +5,7 @@ import { ClassroomTools } from './classroom/ClassroomTools';
 import { DemoSeeder } from './demo/DemoSeeder';
 import { isDemoAddress } from './demo/demoAccount';
 import { MailboxBar } from './mailbox/MailboxBar';
+import { ScreenTargetProbe } from './screens/ScreenTargetProbe';
 
 export function DevTools() {
   const { account, isExpired } = useSessionState();
@@ -14,6 +15,7 @@ export function DevTools() {
   return (
     <>
       <ClassroomTools />
+      <ScreenTargetProbe />
       {isDemoAddress(account.address) && <DemoSeeder />}
     </>
   );

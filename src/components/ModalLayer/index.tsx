@@ -3,6 +3,7 @@ import { Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { ColorScope } from '../ColorScope';
 import { OverlayOutlet } from '../OverlayProvider';
+import { IsInModalContext } from './modalContext';
 
 /** iOS drops a presentation that starts while another modal is being dismissed. */
 export const MODAL_DISMISSAL_MS = Platform.OS === 'ios' ? 100 : 0;
@@ -43,7 +44,7 @@ export function ModalLayer({ label, onClose, children }: PropsWithChildren<Modal
           onPress={onClose}
           className="absolute inset-0 web:cursor-default web:outline-none"
         />
-        {children}
+        <IsInModalContext value>{children}</IsInModalContext>
         <OverlayOutlet />
       </ColorScope>
     </Modal>

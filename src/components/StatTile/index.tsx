@@ -19,9 +19,9 @@ export function StatTile({ value, suffix, label, isPhrase = false }: StatTilePro
       role="group"
       aria-label={[value, suffix, label].filter(Boolean).join(' ')}
       isPadded={false}
-      className="flex-1 items-center justify-center px-2 py-3"
+      className="flex-1 items-center px-2 py-3"
     >
-      <View className="flex-row flex-wrap items-baseline justify-center gap-x-1 self-stretch">
+      <View className="min-h-8 flex-row flex-wrap content-center items-baseline justify-center gap-x-1 self-stretch">
         <AppText variant={isPhrase ? 'smallStrong' : 'title'} className="text-center">
           {value}
         </AppText>
