@@ -32,7 +32,11 @@ export function computeReliability(matrix: ResponseMatrix): Statistic<Reliabilit
   if (variance === 0) return { ok: false, cause: 'equalRightCounts' };
 
   const itemVarianceSum = sumBy([...answersByItemId.values()], answers => {
-    const rightShare = answers.filter(answer => answer.status === 'right').length / answers.length;
+    let rightCount = 0;
+    for (let index = 0; index < answers.length; index++) {
+      if (answers[index].status === 'right') rightCount++;
+    }
+    const rightShare = rightCount / answers.length;
     return rightShare * (1 - rightShare);
   });
   const kr20 = (itemCount / (itemCount - 1)) * (1 - itemVarianceSum / variance);
