@@ -16,7 +16,7 @@ import {
 } from './raster';
 import { renderBlankPage } from './renderBlankPage';
 
-export type MarkStyle = 'fill' | 'faint' | 'tick' | 'cross' | 'circle' | 'erased';
+type MarkStyle = 'fill' | 'faint' | 'tick' | 'cross' | 'circle' | 'erased';
 
 /** The marked bubbles of a question, or the text of a written answer. A bare index is a fill. */
 export type SimulatedAnswer = readonly (number | { index: number; style: MarkStyle })[] | string;

@@ -36,3 +36,8 @@ export function formatAnswers({ groups }: SheetReading): string[] {
       return doubt ? `${letters}?` : letters;
     });
 }
+
+/** Halves the light beyond a diagonal edge that is 2 mm wide. */
+export function applyShadow(level: number, x: number, y: number): number {
+  return level * (1 - 0.5 * Math.max(0, Math.min(1, (0.6 * x + 0.8 * y - 170) / 2)));
+}

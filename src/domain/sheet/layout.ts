@@ -35,7 +35,7 @@ export interface BubbleGroup {
   area: Box;
 }
 
-export interface QuestionArea {
+interface QuestionArea {
   questionIndex: number;
   area: Box;
 }

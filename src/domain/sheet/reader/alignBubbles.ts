@@ -2,69 +2,28 @@ import { createRange, sumBy } from '../../common/collections';
 import type { GreyImage } from '../../image/greyImage';
 import { interpolateOffset } from '../geometry';
 import type { Bubble, Point } from '../layout';
-import type { Displacement, PageGeometry } from '../reading';
+import type { PageGeometry } from '../reading';
 import type { BubbleGraph } from './bubbleGraph';
-import { fitRing } from './fitRing';
-import { createBubbleFrame, createPolarPoint } from './sampling';
+import { type AlignedBubble, fitBubble, skipBubble } from './fitBubble';
+import { createPolarPoint } from './sampling';
 
 // Distances in these constants are in bubble radii.
-const MIN_RING_CONTRAST = 0.025;
-const MAX_FIT_ERROR = 0.07;
-/** A ring found further than this from where it was expected is fitted again from there. */
-const REFIT_SHIFT = 0.22;
 /** After a ring this close to where it was expected, the next one need not be fitted. */
 const MAX_FLAT_SHIFT = 0.08;
 const MAX_NEIGHBOUR_DISAGREEMENT = 0.3;
 /** Under half the distance between bubbles, so that the search cannot settle on the next one. */
 const MAX_SEARCH_DISTANCE = 1.3;
+/** Bounds the time spent on a blurred page, where no search finds anything. */
+const MAX_SEARCH_COUNT = 20;
+const MAX_CLUSTER_SIZE = 9;
 const SEARCH_STARTS = [
   { x: 0, y: 0 },
   ...createRange(6).map(index => createPolarPoint(0.5, (index * Math.PI) / 3)),
   ...createRange(12).map(index => createPolarPoint(1, (index * Math.PI) / 6)),
 ];
 
-export interface AlignedBubble extends Displacement {
-  radius: number;
-  ringContrast: number;
-  /** False when the offset comes from the neighbours, as it does for most filled bubbles. */
-  isRingFound: boolean;
-  isRingComplete: boolean;
-  /** True when the ring was not looked for, because the paper around it is flat. */
-  isSkipped: boolean;
-}
-
 interface AlignmentInput extends PageGeometry {
   image: GreyImage;
-}
-
-export function fitBubble(
-  input: Pick<AlignmentInput, 'image' | 'homography'>,
-  bubble: Omit<Bubble, 'value'>,
-  offset: Point,
-  canRefit: boolean,
-): AlignedBubble {
-  const { x, y, radius } = bubble;
-  const frame = createBubbleFrame(input.homography, x + offset.x, y + offset.y, radius);
-  const { shiftX, shiftY, contrast, isComplete, error } = fitRing(input.image, frame);
-  const offsetX = offset.x + shiftX * radius;
-  const offsetY = offset.y + shiftY * radius;
-  const isCentred = shiftX * shiftX + shiftY * shiftY <= REFIT_SHIFT * REFIT_SHIFT;
-  const isVisible = contrast >= MIN_RING_CONTRAST;
-  if (canRefit && isVisible && !isCentred) {
-    return fitBubble(input, bubble, { x: offsetX, y: offsetY }, false);
-  }
-  const isRingFound = isVisible && isCentred && error <= MAX_FIT_ERROR;
-  return {
-    x,
-    y,
-    radius,
-    offsetX,
-    offsetY,
-    ringContrast: contrast,
-    isRingFound,
-    isRingComplete: isComplete,
-    isSkipped: false,
-  };
 }
 
 /** The mean offset of those of `indexes` whose ring has been found, or null when there is none. */
@@ -100,11 +59,9 @@ function searchCluster(input: AlignmentInput, cluster: Bubble[], expected: Point
       .map(bubble => fitBubble(input, bubble, start, true))
       .filter(fit => fit.isRingFound);
     const offset = averageOffsets(fits, [...fits.keys()]);
-    if (
-      !offset ||
-      Math.hypot(offset.x - expected.x, offset.y - expected.y) > MAX_SEARCH_DISTANCE * radius
-    )
-      continue;
+    if (!offset) continue;
+    const distance = Math.hypot(offset.x - expected.x, offset.y - expected.y);
+    if (distance > MAX_SEARCH_DISTANCE * radius) continue;
     const completeCount = fits.filter(fit => fit.isRingComplete).length;
     const isAtExpectedOffset = x === 0 && y === 0 && completeCount > cluster.length / 2;
     if (isAtExpectedOffset) return offset;
@@ -126,30 +83,21 @@ function followRings(
   { bubbles, neighbourIndexes, indexesByGroup }: BubbleGraph,
 ): AlignedBubble[] {
   const fits: AlignedBubble[] = [];
+  let searchCount = 0;
   function searchAround(index: number): Point {
+    const expected = estimateDistantOffset(input, fits, bubbles[index]);
+    if (++searchCount > MAX_SEARCH_COUNT) return expected;
     const nearIndexes = [index, ...neighbourIndexes[index]];
     const clusterIndexes = new Set([index, ...nearIndexes.flatMap(near => neighbourIndexes[near])]);
-    const cluster = [...clusterIndexes].map(member => bubbles[member]);
-    return searchCluster(input, cluster, estimateDistantOffset(input, fits, bubbles[index]));
+    const cluster = [...clusterIndexes].slice(0, MAX_CLUSTER_SIZE).map(member => bubbles[member]);
+    return searchCluster(input, cluster, expected);
   }
 
   for (const indexes of indexesByGroup) {
     let isFlat = false;
     indexes.forEach((index, rank) => {
       if (isFlat && rank < indexes.length - 1) {
-        const { x, y, radius } = bubbles[index];
-        const { offsetX, offsetY } = fits[index - 1];
-        fits.push({
-          x,
-          y,
-          radius,
-          offsetX,
-          offsetY,
-          ringContrast: 0,
-          isRingFound: false,
-          isRingComplete: false,
-          isSkipped: true,
-        });
+        fits.push(skipBubble(bubbles[index], fits[index - 1]));
         isFlat = false;
         return;
       }

@@ -62,7 +62,7 @@ function measureRay(probe: Probe, x: number, y: number, stepX: number, stepY: nu
   const depth = (core / CORE_TO_DEPTH_RATIO) | 0;
   const gap = core + measureRun(probe, x + core * stepX, y + core * stepY, stepX, stepY, -1, depth);
   if (gap === core) return 0;
-  const ring = gap + measureRun(probe, x + gap * stepX, y + gap * stepY, stepX, stepY, 1, 0);
+  const ring = gap + measureRun(probe, x + gap * stepX, y + gap * stepY, stepX, stepY, 1, depth);
   const tolerance = RATIO_TOLERANCE * ring + 0.5;
   const hasMarkerRatios =
     ring - gap >= MIN_RING_WIDTH_RATIO * ring &&

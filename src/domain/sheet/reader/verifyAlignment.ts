@@ -1,6 +1,6 @@
 import type { GreyImage } from '../../image/greyImage';
 import type { Homography } from '../reading';
-import { type AlignedBubble, fitBubble } from './alignBubbles';
+import { type AlignedBubble, fitBubble } from './fitBubble';
 import { computeMedian } from './quantile';
 import type { BubbleInk } from './subtractPrint';
 

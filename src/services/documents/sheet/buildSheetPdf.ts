@@ -8,7 +8,7 @@ import { drawSheetCode, drawSheetPage } from './drawSheetPage';
 import { createUnitDisc, drawStudentIdentity } from './drawStudentIdentity';
 import { addMillimetrePage, type SheetDocument, type SheetSource } from './sheetDocument';
 
-export interface SheetSelection {
+interface SheetSelection {
   /** Each gets a named page set, with booklets alternating in this order. */
   students: readonly RosterEntry[];
   blankCount: number;
