@@ -5,9 +5,12 @@ import { typesetFromCache, typesetRichText } from '../services/richText/typesetM
 import { useAppServices } from './useAppServices';
 import { useFeedback } from './useFeedback';
 
+/** When any debounced text last changed. In a list, that is when a row last scrolled into view. */
+let lastChangeAt = 0;
+
 /**
- * Returns `richText` typeset. A new formula reads as plain text until `richText` has been
- * unchanged for `debounceMs`, so that typing and scrolling do not wait for MathJax.
+ * Returns `richText` typeset. A new formula reads as plain text until no debounced text has
+ * changed for `debounceMs`, so that typing and scrolling do not wait for MathJax.
  */
 export function useTypesetText(richText: RichText, debounceMs = 0): TypesetText {
   const { loadFont } = useAppServices().platform;
@@ -16,13 +19,22 @@ export function useTypesetText(richText: RichText, debounceMs = 0): TypesetText 
   const [resolved, setResolved] = useState<{ source: RichText; text: TypesetText }>();
 
   useEffect(() => {
+    if (debounceMs > 0) lastChangeAt = performance.now();
     if (cached.isComplete) return undefined;
     let isCurrent = true;
-    const timer = setTimeout(() => {
+    let timer = setTimeout(typesetWhenIdle, debounceMs);
+
+    function typesetWhenIdle() {
+      const remainingMs = lastChangeAt + debounceMs - performance.now();
+      if (remainingMs > 0) {
+        timer = setTimeout(typesetWhenIdle, remainingMs);
+        return;
+      }
       typesetRichText(richText, loadFont).then(text => {
         if (isCurrent) startTransition(() => setResolved({ source: richText, text }));
       }, showError);
-    }, debounceMs);
+    }
+
     return () => {
       isCurrent = false;
       clearTimeout(timer);

@@ -5,7 +5,7 @@ import { usePictureUris } from '../../hooks/usePictureUris';
 import { useTypesetText } from '../../hooks/useTypesetText';
 import { TypesetView, type TypesetViewProps } from '../TypesetView';
 
-/** A row that scrolls past within this time is never typeset. */
+/** Rows are not typeset while they scroll into view faster than this. */
 const EXCERPT_DEBOUNCE_MS = 150;
 
 interface RichTextProps extends Omit<TypesetViewProps, 'text' | 'pictureUris'> {

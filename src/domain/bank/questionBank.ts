@@ -36,7 +36,7 @@ const UNSEARCHABLE_MARKUP = /\(picture:[^)]*\)|<\/?(?:b|i|sub|sup|code)>/g;
 // The workspace keeps the identity of an unchanged record, so each question is folded once.
 const searchTexts = new WeakMap<Question, string>();
 
-function getSearchText(question: Question): string {
+export function getSearchText(question: Question): string {
   let text = searchTexts.get(question);
   if (text === undefined) {
     const { stem, options, acceptedAnswers, topic } = question;

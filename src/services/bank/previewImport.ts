@@ -6,9 +6,9 @@ import {
   type ImportCandidate,
 } from '../../domain/bankFormats/importPreview';
 import { groupBy } from '../../domain/common/collections';
-import { createYielder } from '../createYielder';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
+import { mapWithoutBlocking } from './mapWithoutBlocking';
 import type { BankContents, BankSource, ReadBankOptions } from './readBank';
 
 export interface ImportPreview extends Omit<BankContents, 'questions'> {
@@ -18,19 +18,6 @@ export interface ImportPreview extends Omit<BankContents, 'questions'> {
 interface PreviewRequest extends Pick<ReadBankOptions, 'images' | 'onProgress'> {
   bank: QuestionBank;
   source: BankSource;
-}
-
-async function mapWithoutBlocking<Item, Value>(
-  items: readonly Item[],
-  mapItem: (item: Item) => Value,
-) {
-  const yieldIfDue = createYielder();
-  const values: Value[] = [];
-  for (const item of items) {
-    values.push(mapItem(item));
-    await yieldIfDue();
-  }
-  return values;
 }
 
 /** Only the bank's own pictures qualify: evidence and scans can be deleted at any time. */
