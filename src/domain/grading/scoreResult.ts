@@ -58,6 +58,21 @@ function scoreAnswer(entry: AnswerKeyEntry, answer: SheetAnswer): ScoredAnswer {
   return { entry, status, chosenOptionIndex, earnedPoints };
 }
 
+const singleMarkScoresByEntries = new WeakMap<AnswerKeyEntry[], ScoredAnswer[][]>();
+
+/** Scores each bubble of a booklet once. Every result of the class then shares these objects. */
+function getSingleMarkScores(entries: AnswerKeyEntry[]): ScoredAnswer[][] {
+  const scores =
+    singleMarkScoresByEntries.get(entries) ??
+    entries.map(entry =>
+      entry.optionOrder.map((_, bubbleIndex) =>
+        scoreAnswer(entry, { kind: 'bubbles', markedIndexes: [bubbleIndex], needsReview: false }),
+      ),
+    );
+  singleMarkScoresByEntries.set(entries, scores);
+  return scores;
+}
+
 function getIncompleteReason(entry: AnswerKeyEntry, answer: SheetAnswer): IncompleteReason | null {
   if (entry.isVoided || entry.isCreditedToAll) return null;
   if (answer.kind === 'bubbles') return answer.needsReview ? 'unreviewedDoubt' : null;
@@ -90,19 +105,24 @@ export function scoreResult(result: ScorableResult, answerKey: AnswerKey): Score
   if (!entries) return scoreUnknownBooklet(answerKey);
 
   const reasons = new Set<IncompleteReason>(result.identityNeedsReview ? ['unreviewedDoubt'] : []);
+  const singleMarkScores = getSingleMarkScores(entries);
   const answers: ScoredAnswer[] = [];
   let earnedPoints = 0;
   let wrongBubblePoints = 0;
   for (let index = 0; index < entries.length; index++) {
     const entry = entries[index];
     const answer = result.answers[index] ?? MISSING_ANSWER;
-    const scored = scoreAnswer(entry, answer);
+    const isCleanMark =
+      answer.kind === 'bubbles' && !answer.needsReview && answer.markedIndexes.length === 1;
+    const scored =
+      (isCleanMark && singleMarkScores[index][answer.markedIndexes[0]]) ||
+      scoreAnswer(entry, answer);
     answers.push(scored);
     earnedPoints += scored.earnedPoints;
     if (scored.status === 'wrong' && answer.kind === 'bubbles') {
       wrongBubblePoints += entry.item.points;
     }
-    const reason = getIncompleteReason(entry, answer);
+    const reason = isCleanMark ? null : getIncompleteReason(entry, answer);
     if (reason) reasons.add(reason);
   }
 

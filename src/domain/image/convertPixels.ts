@@ -1,25 +1,25 @@
 import type { GreyImage, ImageSize } from './greyImage';
 
+// Both conversions assume a little-endian processor, as every supported device has.
+
 /**
- * Converts interleaved colour pixels to grey. Red and blue weigh the same, so their order does not
- * matter. `colorOffset` is 1 when each pixel starts with an alpha or padding byte.
+ * Takes the green channel of four-byte pixels, in which pencil and black, blue and red ink are all
+ * dark. `colorOffset` is 1 when each pixel starts with an alpha or padding byte.
  */
 export function convertToGrey(
-  bytes: ArrayLike<number>,
+  bytes: Uint8Array | Uint8ClampedArray,
   size: ImageSize,
   colorOffset: number,
 ): GreyImage {
   'worklet';
-  const pixelCount = size.width * size.height;
-  const stride = Math.floor(bytes.length / pixelCount);
-  const pixels = new Uint8Array(pixelCount);
-  for (let index = 0, offset = colorOffset; index < pixelCount; index++, offset += stride) {
-    pixels[index] = (bytes[offset] + 2 * bytes[offset + 1] + bytes[offset + 2]) >> 2;
-  }
-  return { width: size.width, height: size.height, pixels };
+  // Green is moved to the low byte of each word, which is all that the Uint8Array constructor keeps.
+  // Both steps run natively; a loop takes several times as long without a JIT.
+  const words = new Uint32Array(size.width * size.height);
+  new Uint8Array(words.buffer).set(bytes.subarray(colorOffset + 1, words.byteLength));
+  return { width: size.width, height: size.height, pixels: new Uint8Array(words) };
 }
 
-/** Returns opaque RGBA bytes. Assumes a little-endian processor, as every supported device has. */
+/** Returns opaque RGBA bytes. */
 export function convertToRgba({ pixels }: GreyImage): ArrayBuffer {
   const words = new Uint32Array(pixels.length);
   for (let index = 0; index < words.length; index++) {

@@ -53,9 +53,9 @@ function useMarkerSearch({ isPaused, onMarkers }: SheetCameraProps) {
           width: Math.round(frame.width * ratio),
           height: Math.round(frame.height * ratio),
         };
-        const rgb = resize(frame, { scale, pixelFormat: 'rgb', dataType: 'uint8' });
+        const rgba = resize(frame, { scale, pixelFormat: 'rgba', dataType: 'uint8' });
         // An array would arrive as a host object that lacks some array methods.
-        void reportMarkers(JSON.stringify(findMarkers(convertToGrey(rgb, scale, 0))));
+        void reportMarkers(JSON.stringify(findMarkers(convertToGrey(rgba, scale, 0))));
       });
     },
     [isSearching, resize, reportMarkers],

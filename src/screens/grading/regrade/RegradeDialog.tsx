@@ -20,7 +20,9 @@ import { useLocale } from '../../../hooks/useLocale';
 import { formatPoints } from '../../../i18n/formatNumbers';
 import { describeResult } from '../sheet/describeResult';
 
-const MOVES_PER_PAGE = 40;
+const INITIAL_MOVE_COUNT = 3;
+const MOVES_PER_PAGE = 100;
+const EMPTY_PREVIEW: RegradePreview = { moves: [], maxPointsMove: undefined };
 
 function PreviewTags({ preview: { moves, maxPointsMove } }: { preview: RegradePreview }) {
   const { t, language } = useLocale();
@@ -45,15 +47,20 @@ function PreviewTags({ preview: { moves, maxPointsMove } }: { preview: RegradePr
   );
 }
 
+/** Starts at a fixed height, so that the controls above it do not move as the preview changes. */
 function MoveList({ moves }: { moves: ScoreMove[] }) {
   const { t, language } = useLocale();
-  const [visibleCount, setVisibleCount] = useState(MOVES_PER_PAGE);
-  if (moves.length === 0) return null;
+  const [visibleCount, setVisibleCount] = useState(INITIAL_MOVE_COUNT);
   return (
-    <View className="gap-2 rounded-xl bg-raised p-3">
+    <View className="min-h-[180px] gap-2 rounded-xl bg-raised p-3">
       <AppText variant="smallStrong" headingLevel={3}>
         {t('grading.regrade.whoMoves')}
       </AppText>
+      {moves.length === 0 && (
+        <AppText variant="small" color="muted">
+          {t('grading.regrade.previewHint')}
+        </AppText>
+      )}
       {moves.slice(0, visibleCount).map(move => (
         <View key={move.gradedResult.result.id} accessible className="flex-row items-center gap-2">
           <AppText variant="small" numberOfLines={1} className="flex-1">
@@ -77,7 +84,7 @@ function MoveList({ moves }: { moves: ScoreMove[] }) {
           variant="outline"
           size="compact"
           label={t('grading.regrade.showMore')}
-          onPress={() => setVisibleCount(2 * visibleCount)}
+          onPress={() => setVisibleCount(visibleCount + MOVES_PER_PAGE)}
         />
       )}
     </View>
@@ -104,7 +111,7 @@ export function RegradeDialog({
   const { showSuccess } = useFeedback();
   const regradeExam = useRegradeExam();
   const preview = useMemo(
-    () => request && previewRegrade(gradedExam, request),
+    () => (request ? previewRegrade(gradedExam, request) : EMPTY_PREVIEW),
     [gradedExam, request],
   );
 
@@ -115,7 +122,7 @@ export function RegradeDialog({
 
   const actions = (
     <>
-      {preview && <PreviewTags preview={preview} />}
+      <PreviewTags preview={preview} />
       <Button
         className="grow"
         label={t('grading.regrade.apply')}
@@ -131,7 +138,7 @@ export function RegradeDialog({
   return (
     <Dialog title={title} onClose={onClose} actions={actions}>
       {children}
-      {preview && <MoveList moves={preview.moves} />}
+      <MoveList moves={preview.moves} />
     </Dialog>
   );
 }

@@ -3,6 +3,7 @@ import type { SheetAnswer } from '../../../domain/grading/records';
 import type { ScoredAnswer } from '../../../domain/grading/scoreResult';
 import {
   describeChange,
+  describeKey,
   formatBubbles,
   formatScore,
   listKeyBubbles,
@@ -59,7 +60,7 @@ function listCells(
     : t(`grading.status.${isOnMissingPage ? 'missing' : status}`);
   return [
     answer.kind === 'bubbles' ? formatBubbles(item, answer.markedIndexes, t) : '',
-    item.acceptedAnswers.at(0) ?? formatBubbles(item, listKeyBubbles(entry), t),
+    formatBubbles(item, listKeyBubbles(entry), t),
     `${STATUS_SYMBOLS[status]} ${statusLabel}`,
     entry.isVoided ? '' : formatScore({ points: earnedPoints, maxPoints: item.points }, language),
   ];
@@ -68,10 +69,16 @@ function listCells(
 function listNotes({ result, score }: GradedResult, context: DocumentContext): string[] {
   const { t, language } = context;
   const items = score.answers.map(({ entry }) => entry.item);
-  const notes = result.history.map(
+  const modelAnswers = score.answers.flatMap(({ entry }, index) =>
+    entry.item.acceptedAnswers.length > 0
+      ? `${t('grading.question', { number: index + 1 })} · ${describeKey(entry, t)}`
+      : [],
+  );
+  const corrections = result.history.map(
     entry =>
       `${formatDayAndTime(entry.changedAt, language)} · ${describeChange(entry, items, context)}`,
   );
+  const notes = [...modelAnswers, ...corrections];
   if (score.penaltyPoints === 0) return notes;
   return [
     t('grading.penaltyNote', { points: formatPoints(score.penaltyPoints, language) }),
@@ -79,7 +86,7 @@ function listNotes({ result, score }: GradedResult, context: DocumentContext): s
   ];
 }
 
-/** Adds pages that list every answer in two tables side by side, and then the corrections. */
+/** Adds pages that list every answer in two tables side by side, and then the notes. */
 export function drawAnswerTable(
   pdf: PdfDocument,
   gradedResult: GradedResult,

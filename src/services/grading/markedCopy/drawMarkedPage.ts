@@ -7,6 +7,7 @@ import type { SheetPicture } from '../loadSheetPictures';
 import { COLORS, CONTENT_TOP, PAGE_MARGIN, STATUS_COLORS, STATUS_SYMBOLS } from './style';
 
 const KEY_RING_GAP_MM = 0.5;
+const WRITE_IN_SYMBOL_INSET_MM = 6;
 
 /** Draws in the layout's millimetres. */
 function drawMarks(canvas: PdfCanvas, page: SheetPage, answers: readonly ScoredAnswer[]): void {
@@ -32,7 +33,9 @@ function drawMarks(canvas: PdfCanvas, page: SheetPage, answers: readonly ScoredA
       );
     }
   }
-  for (const { questionIndex, area } of page.writeInBoxes) drawStatus(answers[questionIndex], area);
+  for (const { questionIndex, area } of page.writeInBoxes) {
+    drawStatus(answers[questionIndex], { ...area, width: area.width - WRITE_IN_SYMBOL_INSET_MM });
+  }
 }
 
 /** Adds a page with the scanned picture, a ring around each key and a symbol beside each answer. */
