@@ -7,7 +7,7 @@ import type { DemoContext, DemoStep } from './demoContext';
 
 const TEACHING_WEEKS = ['1 to 3', '4 to 6', '7 to 9', '10 to 14'];
 const OPTIMISATION_NOTE =
-  'Students differentiate well but struggle to turn a story into an equation. ' +
+  'Many students struggle to turn a story into an equation. ' +
   'Add two tutorials on modelling before the final, and a short quiz on related rates.';
 
 async function buildSyllabusPdf({ services, workspace, course, outcomes }: DemoContext) {

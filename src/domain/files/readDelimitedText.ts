@@ -65,8 +65,12 @@ function detectDelimiter(text: string, options: TableOptions): string {
   return bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : ',';
 }
 
+/** Stops counting at MAX_LINE_COUNT. */
 function countLineBreaks(text: string): number {
-  return text.includes('\n') ? text.split('\n').length - 1 : 0;
+  const lineBreak = /\r\n?|\n/g;
+  let count = 0;
+  while (count < MAX_LINE_COUNT && lineBreak.test(text)) count++;
+  return count;
 }
 
 /** Splits CSV or pasted cells into rows. The delimiter is detected unless a "sep=" line names it. */
@@ -75,6 +79,9 @@ export function readDelimitedText(
   options: TableOptions,
 ): Result<DelimitedTable, DelimitedTextFailure> {
   if (source.includes('\0')) return { ok: false, cause: 'binary', lineNumber: 1 };
+  if (countLineBreaks(source) === MAX_LINE_COUNT) {
+    return { ok: false, cause: 'too-many-rows', lineNumber: MAX_LINE_COUNT };
+  }
   const text = source.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
   const delimiter = SEPARATOR_LINE.exec(text)?.[1] ?? detectDelimiter(text, options);
 
@@ -90,7 +97,7 @@ export function readDelimitedText(
       const content = cells.join('');
       if (content.trim()) rows.push({ lineNumber, cells });
       if (errors.length > 0) cause = 'malformed-quotes';
-      if (rows.length > options.maxRowCount || lineNumber > MAX_LINE_COUNT) cause = 'too-many-rows';
+      if (rows.length > options.maxRowCount) cause = 'too-many-rows';
       if (cause) parser.abort();
       else lineNumber += 1 + countLineBreaks(content);
     },

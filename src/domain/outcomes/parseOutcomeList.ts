@@ -18,7 +18,7 @@ interface OutcomeList {
   titleLines: string[];
 }
 
-export interface OutcomeListFailure {
+interface OutcomeListFailure {
   cause: 'too-many' | 'duplicate-code' | 'empty-text' | 'text-too-long';
   code?: string;
 }

@@ -6,7 +6,7 @@ export interface RosterChange extends RosterEntry {
   previousName?: string;
 }
 
-export type RosterComparison = Record<RosterChange['kind'], RosterChange[]>;
+type RosterComparison = Record<RosterChange['kind'], RosterChange[]>;
 
 /** Lists what would change if `imported` replaced `current`. */
 export function compareRosters(

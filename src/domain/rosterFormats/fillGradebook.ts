@@ -8,7 +8,7 @@ import type { RosterColumns } from './detectColumns';
 import type { Gradebook } from './gradebook';
 import { readRosterEntry } from './readRosterRows';
 
-export interface GradebookChoices {
+interface GradebookChoices {
   columns: RosterColumns;
   /** Null adds a column headed `newHeading`. */
   gradeColumnIndex: number | null;
@@ -21,7 +21,7 @@ export interface UnfilledStudent extends RosterEntry {
   reason: 'notInGradebook' | 'incomplete' | 'noResult';
 }
 
-export interface FilledGradebook {
+interface FilledGradebook {
   rows: string[][];
   filledCount: number;
   /** The number of grades already in the column that are changed or cleared. */

@@ -6,12 +6,12 @@ import { parsePoints, type Points } from '../common/points';
 import type { Result } from '../common/result';
 import { foldText } from '../common/text';
 import { decodeText } from '../files/decodeText';
-import { type DelimitedTable, readDelimitedText, type TableRow } from '../files/readDelimitedText';
+import type { DelimitedTable, TableRow } from '../files/readDelimitedText';
 import { listColumns } from './detectColumns';
-import { isWorkbookFile, ROSTER_TABLE_OPTIONS } from './readRosterSource';
+import { isWorkbookFile, readRosterTable } from './readRosterSource';
 import type { RosterFailure } from './rosterFailure';
 
-export interface GradeColumn {
+interface GradeColumn {
   index: number;
   /** The heading without the platform's own id and scale. */
   title: string;
@@ -58,7 +58,7 @@ export function readGradebook(bytes: Uint8Array): Result<Gradebook, RosterFailur
   if (isWorkbookFile(bytes)) return { ok: false, cause: 'not-a-gradebook' };
   const text = decodeText(bytes);
   if (!text.ok) return bytes.includes(0) ? { ok: false, cause: 'not-a-gradebook' } : text;
-  const table = readDelimitedText(text.value, ROSTER_TABLE_OPTIONS);
+  const table = readRosterTable(text.value);
   if (!table.ok && table.cause !== 'binary') return table;
   if (!table.ok || table.value.headerIndex < 0) return { ok: false, cause: 'not-a-gradebook' };
 

@@ -4,10 +4,18 @@ import { MAX_STUDENT_NUMBER_LENGTH, normalizeStudentNumber } from '../course/stu
 import type { Table, TableRow } from '../files/readDelimitedText';
 import { isRosterHeader } from './columnHeadings';
 import type { RosterColumns } from './detectColumns';
-import { hasDigit, isScientificNotation, readNameCell, readNumberCell } from './rosterCells';
+import {
+  hasDigit,
+  isMostly,
+  isScientificNotation,
+  readNameCell,
+  readNumberCell,
+} from './rosterCells';
 import type { RosterFailure } from './rosterFailure';
 
 const TOTAL_LABEL = /^(?:total|sum|count|average|toplam|ortalama|summe|gesamt|anzahl):?$/i;
+/** A course code, an academic year or a phrase. */
+const TITLE_CELL = /^[^\d]{2,5}\d{3,4}[A-Z]?$|^20\d\d(?:[-–/]\d{2,4})?$|\s|^\D*$/;
 
 type SkipReason = 'title' | 'total' | 'noNumber' | 'noName' | 'repeated';
 
@@ -15,7 +23,7 @@ export interface SkippedRow extends TableRow {
   reason: SkipReason;
 }
 
-export interface RosterReading {
+interface RosterReading {
   /** In the order of the source. */
   entries: RosterEntry[];
   /** Every row that has text and is neither the header nor an entry. */
@@ -48,14 +56,24 @@ function getEntryFault({ number, name }: RosterEntry): RosterFailure['cause'] | 
   return name.length > MAX_STUDENT_NAME_LENGTH ? 'name-too-long' : null;
 }
 
+/** Without a header, a title is told from a student only where student numbers are plain digits. */
+function countTitleRows({ rows, headerIndex }: Table, numberIndex: number): number {
+  if (headerIndex >= 0) return headerIndex;
+  const numbers = rows.map(row => readNumberCell(row.cells[numberIndex]));
+  if (!isMostly(numbers, number => /^\d{5,}$/.test(number))) return 0;
+  return numbers.findIndex(number => !TITLE_CELL.test(number) || /\d{5}/.test(number));
+}
+
 export function readRosterRows(
-  { rows, headerIndex }: Table,
+  table: Table,
   columns: RosterColumns,
 ): Result<RosterReading, RosterFailure> {
+  const { rows, headerIndex } = table;
   if (rows.length === headerIndex + 1) return { ok: false, cause: 'no-students' };
   if (columns.numberIndex === null) return { ok: false, cause: 'no-number-column' };
   if (columns.nameIndex === null) return { ok: false, cause: 'no-name-column' };
 
+  const titleRowCount = countTitleRows(table, columns.numberIndex);
   const reading: RosterReading = { entries: [], skippedRows: [] };
   const earlierRows = new Map<string, { name: string; lineNumber: number }>();
   for (let index = 0; index < rows.length; index++) {
@@ -64,7 +82,7 @@ export function readRosterRows(
     const entry = readRosterEntry(row, columns);
     const normalizedNumber = normalizeStudentNumber(entry.number);
     const earlier = earlierRows.get(normalizedNumber);
-    const reason = index < headerIndex ? 'title' : getSkipReason(entry, row, headerIndex >= 0);
+    const reason = index < titleRowCount ? 'title' : getSkipReason(entry, row, headerIndex >= 0);
     if (reason || earlier?.name === entry.name) {
       reading.skippedRows.push({ ...row, reason: reason ?? 'repeated' });
       continue;

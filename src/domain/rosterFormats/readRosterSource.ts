@@ -2,6 +2,7 @@ import type { Result } from '../common/result';
 import { MAX_ROSTER_SIZE } from '../course/roster';
 import { decodeText } from '../files/decodeText';
 import {
+  type DelimitedTable,
   findHeaderIndex,
   readDelimitedText,
   type Table,
@@ -12,7 +13,7 @@ import { repairTypedRows } from './repairTypedRows';
 import type { RosterFailure } from './rosterFailure';
 import type { Worksheet } from './workbook/worksheet';
 
-export interface RosterSheet extends Table {
+interface RosterSheet extends Table {
   /** Empty unless the source is a workbook. */
   name: string;
 }
@@ -21,11 +22,12 @@ export interface RosterSheet extends Table {
 export type RosterSource = Result<RosterSheet[], RosterFailure>;
 
 /** The allowance above the roster limit is for titles and for headers that repeat on each page. */
-export const ROSTER_TABLE_OPTIONS: TableOptions = {
+const ROSTER_TABLE_OPTIONS: TableOptions = {
   isHeaderRow: isRosterHeader,
   maxRowCount: MAX_ROSTER_SIZE + 1000,
 };
 
+const MAX_LINE_LENGTH = 100_000;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** Excel 97-2003 files and password-protected workbooks. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
@@ -36,8 +38,21 @@ export function isWorkbookFile(bytes: Uint8Array): boolean {
   );
 }
 
+/** Tests whole blocks, so that it is quick. It always finds a line of twice the limit. */
+function hasOverlongLine(text: string): boolean {
+  for (let endIndex = MAX_LINE_LENGTH; endIndex < text.length; endIndex += MAX_LINE_LENGTH) {
+    if (!/[\r\n]/.test(text.slice(endIndex - MAX_LINE_LENGTH, endIndex + 1))) return true;
+  }
+  return false;
+}
+
+export function readRosterTable(text: string): Result<DelimitedTable, RosterFailure> {
+  if (hasOverlongLine(text)) return { ok: false, cause: 'line-too-long' };
+  return readDelimitedText(text, ROSTER_TABLE_OPTIONS);
+}
+
 export function readRosterText(text: string): RosterSource {
-  const table = readDelimitedText(text, ROSTER_TABLE_OPTIONS);
+  const table = readRosterTable(text);
   return table.ok ? { ok: true, value: [{ ...repairTypedRows(table.value), name: '' }] } : table;
 }
 

@@ -4,6 +4,7 @@ export interface RosterFailure {
     | 'binary'
     | 'malformed-quotes'
     | 'too-many-rows'
+    | 'line-too-long'
     | 'unreadable-workbook'
     | 'workbook-too-large'
     | 'no-number-column'

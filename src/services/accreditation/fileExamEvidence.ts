@@ -3,6 +3,7 @@ import { tallyOutcomePoints } from '../../domain/accreditation/tallyOutcomePoint
 import { isKeyOnly } from '../../domain/exam/items';
 import type { GradedExam } from '../../domain/grading/gradeExam';
 import type { ImageCodec } from '../../platform/types/scanning';
+import { createStepContext } from '../documents/accreditation/createStepContext';
 import { type ExportRequest, getExportFileName } from '../documents/buildExport';
 import type { DocumentContext } from '../documents/documentContext';
 import { exportKeyPdf, exportPaperPdf } from '../exams/examDocuments';
@@ -11,7 +12,6 @@ import { listLearningOutcomes } from '../outcomes/outcomes';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
 import { deleteEvidenceRecords, type EvidenceDraft, listEvidence, putEvidence } from './evidence';
-import { createStepContext } from '../documents/accreditation/createStepContext';
 
 interface FilingInput {
   workspace: Workspace;

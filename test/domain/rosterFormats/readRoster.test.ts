@@ -22,6 +22,10 @@ async function readEntryTexts(content: string | Uint8Array) {
 describe('text', () => {
   test.each([
     ['number,name', '310045,Ada Brenn\n310046, Emre Şahin \n'],
+    [
+      'titles without a header',
+      'MAT101,Calculus\n2026-27,Autumn\n310045,Ada Brenn\n310046,Emre Şahin',
+    ],
     ['name first', 'Ada Brenn;310045\r\nEmre Şahin;310046'],
     ['spaces only', '310045 Ada Brenn\n310046 - Emre Şahin'],
     ['a numbered list', '1. Ada Brenn (310045)\n2. Emre Şahin (310046)'],
@@ -82,6 +86,7 @@ describe('text', () => {
     ['scientific-notation', '3.1E+11,Ada\n3.1E+11,Emre'],
     ['duplicate-number', 's1,Ada\nS1,Emre'],
     ['number-too-long', '1234567890123,Ada'],
+    ['line-too-long', 'a,'.repeat(100_000)],
     ['name-too-long', `1,${'a'.repeat(121)}`],
     ['too-many-rows', Array.from({ length: 5001 }, (_, index) => `${index},Ada`).join('\n')],
   ])('refuses with the cause %s', async (cause, content) => {

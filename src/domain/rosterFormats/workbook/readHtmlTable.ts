@@ -1,6 +1,7 @@
 import type { TableRow } from '../../files/readDelimitedText';
+import { MAX_COLUMN_COUNT } from '../detectColumns';
 import { visitElements } from './visitElements';
-import { appendRow, catchWorkbookFailure } from './worksheet';
+import { appendRow, catchWorkbookFailure, WorkbookError } from './worksheet';
 
 /** Reads the text of every table row in `html` as one worksheet. */
 export function readHtmlTable(html: string, maxRowCount: number) {
@@ -16,6 +17,7 @@ export function readHtmlTable(html: string, maxRowCount: number) {
       {
         onOpen(name) {
           if (name === 'td' || name === 'th') cells.push('');
+          if (cells.length > MAX_COLUMN_COUNT) throw new WorkbookError('line-too-long');
           if (name === 'br') appendText(' ');
         },
         onText: appendText,
