@@ -6,13 +6,13 @@ import { AccountServicesContext } from './src/hooks/useAccountServices';
 import { AppServicesContext } from './src/hooks/useAppServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppPlatform } from './src/platform/types';
-import { AccountOverlays } from './src/screens/launch/AccountOverlays';
+import { AppOverlays } from './src/screens/launch/AppOverlays';
 import { FailureScreen } from './src/screens/launch/FailureScreen';
 import { LaunchScreen } from './src/screens/launch/LaunchScreen';
 import { OtherTabScreen } from './src/screens/launch/OtherTabScreen';
 import { createAppServices } from './src/services/createAppServices';
 
-const accountOverlays = <AccountOverlays />;
+const overlays = <AppOverlays />;
 
 /** The whole app on `platform`. `children` are drawn above the screens, with every service in reach. */
 export function App({ platform, children }: PropsWithChildren<{ platform: AppPlatform }>) {
@@ -25,7 +25,7 @@ export function App({ platform, children }: PropsWithChildren<{ platform: AppPla
   return (
     <AppServicesContext value={services}>
       <AccountServicesContext value={accountServices}>
-        <BaseProviders services={services} overlays={accountServices && accountOverlays}>
+        <BaseProviders services={services} overlays={overlays}>
           <ErrorBoundary
             onError={error => platform.crashReporter?.reportError(error)}
             fallbackRender={({ error, resetErrorBoundary }) => (

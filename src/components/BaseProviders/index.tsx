@@ -8,13 +8,12 @@ import { BaseServicesContext } from '../../hooks/useBaseServices';
 import type { BaseServices } from '../../services/createBaseServices';
 import { ColorSchemeContext } from '../../theme';
 import { ColorScope } from '../ColorScope';
-import { ConfirmationDialog } from '../ConfirmationDialog';
 import { OverlayProvider } from '../OverlayProvider';
 import { ToastView } from '../ToastView';
 
 interface BaseProvidersProps {
   services: BaseServices;
-  /** App-wide overlays besides the toast and the confirmation dialog. */
+  /** App-wide overlays besides the toast. */
   overlays?: ReactNode;
 }
 
@@ -30,7 +29,6 @@ export function BaseProviders({
   const allOverlays = (
     <>
       {overlays}
-      <ConfirmationDialog />
       <ToastView />
     </>
   );

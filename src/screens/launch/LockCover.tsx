@@ -10,17 +10,6 @@ import { useLocale } from '../../hooks/useLocale';
 import { CenteredPage } from './CenteredPage';
 import { LaunchScreen } from './LaunchScreen';
 
-/** The toast and the confirmation dialog are drawn above every overlay, this one included. */
-function useSuspendedFeedback(): void {
-  const { confirmationStore, toastStore } = useBaseServices();
-  useLayoutEffect(() => {
-    const { pending } = confirmationStore.getState();
-    confirmationStore.setState({ pending: null });
-    toastStore.setState({ toast: null });
-    return () => confirmationStore.setState(current => ({ pending: current.pending ?? pending }));
-  }, [confirmationStore, toastStore]);
-}
-
 function UnlockModal() {
   const { t } = useLocale();
   const { appLock } = useAccountServices();
@@ -45,7 +34,9 @@ function UnlockModal() {
  * keeps screen readers and the keyboard away from what is underneath.
  */
 export function LockCover({ isLocked }: { isLocked: boolean }) {
-  useSuspendedFeedback();
+  const { toastStore } = useBaseServices();
+  // The toast is drawn above every overlay, this one included.
+  useLayoutEffect(() => toastStore.setState({ toast: null }), [toastStore]);
   return (
     <View className="absolute inset-0">
       <LaunchScreen />

@@ -1,12 +1,13 @@
+import { useContext } from 'react';
 import { useStore } from 'zustand';
+import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { ExportOverlay } from '../../components/ExportOverlay';
-import { useAccountServices } from '../../hooks/useAccountServices';
+import { AccountServicesContext, useAccountServices } from '../../hooks/useAccountServices';
 import { SessionExpiredPrompt } from '../auth/SessionExpiredPrompt';
 import { UpgradePrompt } from '../plan/UpgradePrompt';
 import { LockCover } from './LockCover';
 
-/** Drawn inside the topmost open modal, so that the lock covers that modal too. */
-export function AccountOverlays() {
+function AccountOverlays() {
   const { isLocked, isInBackground } = useStore(useAccountServices().appLock.store);
   if (isLocked || isInBackground) return <LockCover isLocked={isLocked} />;
   return (
@@ -14,6 +15,12 @@ export function AccountOverlays() {
       <ExportOverlay />
       <UpgradePrompt />
       <SessionExpiredPrompt />
+      <ConfirmationDialog />
     </>
   );
+}
+
+/** Drawn inside the topmost open modal, so that the lock covers that modal too. */
+export function AppOverlays() {
+  return useContext(AccountServicesContext) ? <AccountOverlays /> : <ConfirmationDialog />;
 }
