@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { buildScannedPdf, tearPage } from '../support/buildScannedPdf';
 import { extractPdfText } from '../support/renderPdf';
+import { chooseFile } from './support/chooseFile';
 import {
   clickButton,
   fillField,
@@ -10,7 +11,6 @@ import {
 } from './support/controls';
 import { createKeyOnlyExam } from './support/exams';
 import { createClass, getResultRow, KEYS, setUpPrintedExam } from './support/printedExam';
-import { pickFile } from './support/questions';
 import { toBubbleIndexes } from './support/scanning';
 import { signIn, signInToDemo } from './support/signIn';
 
@@ -41,17 +41,9 @@ test('flow: class of sheets', async ({ page }) => {
   ]);
   await openTab(page, 'Results');
   await clickButton(page, 'Import scans');
-  await pickFile(page, 'Choose files', {
-    name: 'broken.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF'),
-  });
+  await chooseFile(page, 'Choose files', 'broken.pdf', Buffer.from('%PDF'));
   await expect(getVisibleText(page, 'broken.pdf')).toBeVisible();
-  await pickFile(page, 'Import more', {
-    name: 'pile.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from(pile),
-  });
+  await chooseFile(page, 'Import more', 'pile.pdf', Buffer.from(pile));
   await expect(page.getByRole('group', { name: '5 saved' })).toBeVisible({ timeout: 60_000 });
   await expect(getVisibleText(page, 'pile.pdf, page 3')).toBeVisible();
 

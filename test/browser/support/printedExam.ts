@@ -27,11 +27,10 @@ export async function createClass(page: Page): Promise<void> {
 }
 
 /**
- * Signs in and prints a ten-question exam with KEYS. The returned function fills in a student's
- * sheet, by default as a perfect booklet A.
+ * From the Courses tab, prints a ten-question exam with KEYS. The returned function fills in a
+ * student's sheet, by default as a perfect booklet A.
  */
-export async function setUpPrintedExam(page: Page) {
-  await signIn(page);
+export async function printClassExam(page: Page) {
   await createClass(page);
   await createKeyOnlyExam(page, Object.values(KEYS));
   const fillSheet = await printAnswerSheet(page, {
@@ -45,6 +44,11 @@ export async function setUpPrintedExam(page: Page) {
       answers: toBubbleIndexes([...KEYS.A]),
       ...overrides,
     });
+}
+
+export async function setUpPrintedExam(page: Page) {
+  await signIn(page);
+  return printClassExam(page);
 }
 
 export function getResultRow(page: Page, name: string) {
