@@ -1,9 +1,9 @@
-import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { build as bundleWithEsbuild } from 'esbuild';
 import manifest from '../package.json';
+import { buildServer } from './buildServer';
 
 const COMPRESSIBLE_FILE = /\.(m?js|css|wasm|[ot]tf|svg|json)$/;
 /** The default, 11, makes the build far slower for slightly smaller files. */
@@ -29,21 +29,6 @@ async function buildBrowserApp(outputDirectory: string): Promise<void> {
   await Promise.all(
     compressibleNames.map(name => precompressFile(path.join(outputDirectory, name))),
   );
-}
-
-async function buildServer(outputDirectory: string): Promise<void> {
-  await bundleWithEsbuild({
-    entryPoints: ['server/main.ts', 'server/grantPro.ts'],
-    outdir: outputDirectory,
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    // Bundled CommonJS dependencies call require() for Node's built-in modules.
-    banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
-  });
-  await cp('server/migrations', path.join(outputDirectory, 'migrations'), { recursive: true });
 }
 
 /** Writes a directory that runs with Node alone, without node_modules. */

@@ -38,7 +38,7 @@ async function addDraft({ workspace, course }: DemoContext, definition: Activity
 
 async function addEnded(context: DemoContext, week: number, definition: ActivityDefinition) {
   const { workspace, course, students, random } = context;
-  const startedAt = course.createdAt + (week - 1) * 7 * DAY_MS;
+  const startedAt = new Date(course.createdAt + (week - 1) * 7 * DAY_MS).setHours(10, 40, 0, 0);
   const participants = students
     .filter(({ ability }) => random() < 0.8 + 0.2 * ability)
     .map(({ number, name, ability }) => ({

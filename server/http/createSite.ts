@@ -1,8 +1,6 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
-import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
-import { API_PREFIX } from '../../src/contract/endpoint';
 import { type AppLinkConfig, createAppLinkRoutes } from './createAppLinkRoutes';
 
 const setSecurityHeaders = secureHeaders({
@@ -33,11 +31,10 @@ const setCacheControl: MiddlewareHandler = async (request, next) => {
 /** Serves `api`, and the built browser app in `webDirectory` for every other path. */
 export function createSite(api: Hono, webDirectory: string, appLinkConfig: AppLinkConfig): Hono {
   const site = new Hono();
-  site.use(setSecurityHeaders);
-  site.use(`${API_PREFIX}/*`, compress());
+  // The API comes first: it sets its own headers, and a page's policies mean nothing for JSON.
   site.route('/', api);
 
-  site.use(setCacheControl);
+  site.use(setSecurityHeaders, setCacheControl);
   site.route('/.well-known', createAppLinkRoutes(appLinkConfig));
   site.get('*', serveStatic({ root: webDirectory, precompressed: true }));
   site.get('/assets/*', request => request.notFound());

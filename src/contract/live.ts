@@ -118,7 +118,7 @@ export const liveEndpoints = {
     path: '/live/student',
     access: 'student',
     input: studentIdentitySchema,
-    output: studentStatusSchema,
+    output: studentStatusSchema.extend({ prompts: z.array(promptSchema) }),
     refusals: [
       classroomRefusals.sessionClosed,
       classroomRefusals.notOnRoster,

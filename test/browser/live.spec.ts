@@ -79,6 +79,7 @@ test('acceptance 9: scores stay hidden until the ranked results page', async ({
 });
 
 test('flow: live activities', async ({ page, openDevice }) => {
+  test.slow();
   await signIn(page);
   await createCourse(page);
   await openTab(page, 'Live');

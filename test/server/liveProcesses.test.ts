@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await Promise.all([first.killProcess(), second.killProcess()]);
-  await deployment.destroyDatabase();
+  await deployment.destroyDeployment();
 });
 
 async function startJoinedQuiz(studentCount = STUDENT_COUNT) {

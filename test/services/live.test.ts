@@ -2,6 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { classroomEndpoints } from '../../src/contract/classroom';
 import { ConnectionError } from '../../src/contract/errors';
 import { liveEndpoints } from '../../src/contract/live';
+import { DAY_MS } from '../../src/domain/common/time';
 import { reconcileSessions } from '../../src/services/classroom/reconcileSessions';
 import { startClassroomUpkeep } from '../../src/services/classroom/startClassroomUpkeep';
 import { createCourse, deleteCourse } from '../../src/services/courses/courses';
@@ -91,6 +92,19 @@ test('a draft edited after a lost start reply starts as edited', async () => {
   server.setFaults(() => null);
   await startDraft({ definition: buildQuiz({ scoreVisibility: 'onSubmit' }) });
   expect((await (await joinStudent('001')).submitAnswers([0, 0])).score.points).toBe(200);
+});
+
+test('a draft stays a draft when the session of a lost start times out', async () => {
+  const fixture = await createFixture();
+  const { server } = fixture;
+  server.setFaults(() => ({ kind: 'loseResponse' }));
+  await expect(fixture.startDraft()).rejects.toThrow(ConnectionError);
+  server.setFaults(() => null);
+  server.clock.advanceBy(DAY_MS);
+  await server.purgeExpired();
+  await reconcileSessions(fixture);
+  expect((await fixture.loadDetail()).activity.state).toBe('draft');
+  expect(await fixture.listSessions()).toEqual([]);
 });
 
 test('a running activity cannot be edited', async () => {

@@ -1,35 +1,52 @@
 import { fork } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { pino } from 'pino';
+import { buildServer } from '../../scripts/buildServer';
 import { createSqlAuthStore } from '../../server/features/auth/sqlStore';
 import { createTokenSigner } from '../../server/tokenSigner';
 import { HOUR_MS, systemClock } from '../../src/domain/common/time';
 import { createBackend } from '../../src/services/backend/createBackend';
 import type { ClassroomServices } from '../../src/services/classroom/classroomServices';
-import type { ResourceUsage } from './reportResourceUsage';
 import { createTestDatabase } from './startTestServer';
 
-/** A new database with one instructor, for any number of server processes to share. */
+/** The server's release bundle and a new database with one instructor, for processes to share. */
 export async function createDeployment() {
-  const database = await createTestDatabase(pino({ level: 'silent' }));
+  const releaseDirectory = await mkdtemp(path.join(tmpdir(), 'marksheaf-'));
+  await mkdir(path.join(releaseDirectory, 'web'));
+  await buildServer(path.join(releaseDirectory, 'server'));
+  const { db, databaseUrl, destroyDatabase } = await createTestDatabase(pino({ level: 'silent' }));
   const secret = randomBytes(32).toString('hex');
-  const account = await createSqlAuthStore(database.db).findOrCreateAccount('ada@example.edu');
+  const account = await createSqlAuthStore(db).findOrCreateAccount('ada@example.edu');
   const instructorToken = createTokenSigner(secret, systemClock).signToken({
     role: 'instructor',
     subject: account.id,
     expiresAt: Date.now() + HOUR_MS,
   });
-  return { ...database, secret, instructorToken };
+  return {
+    db,
+    databaseUrl,
+    secret,
+    instructorToken,
+    entryPath: path.join(releaseDirectory, 'server/main.mjs'),
+    async destroyDeployment() {
+      await destroyDatabase();
+      await rm(releaseDirectory, { recursive: true });
+    },
+  };
 }
 
 type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
-/** Runs server/main.ts in a child process, on a free loopback port. It sends no mail. */
-export async function startServerProcess({ databaseUrl, secret, instructorToken }: Deployment) {
-  const child = fork('server/main.ts', {
-    execArgv: ['--require', 'tsx/cjs', '--require', './test/support/reportResourceUsage.ts'],
+/** Runs the server in a child process, on a free loopback port. It sends no mail. */
+export async function startServerProcess(deployment: Deployment) {
+  const { entryPath, databaseUrl, secret, instructorToken } = deployment;
+  const child = fork(entryPath, {
+    execArgv: ['--require', './test/support/reportResourceUsage.cjs'],
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     env: {
       ...process.env,
@@ -60,9 +77,13 @@ export async function startServerProcess({ databaseUrl, secret, instructorToken 
     serverUrl,
     backend,
     session,
-    async getResourceUsage(): Promise<ResourceUsage> {
+    async getResourceUsage() {
       child.send('usage');
-      return (await once(child, 'message'))[0];
+      const usage: NodeJS.ResourceUsage = (await once(child, 'message'))[0];
+      return {
+        cpuMs: (usage.userCPUTime + usage.systemCPUTime) / 1000,
+        peakRssMb: usage.maxRSS / 1024,
+      };
     },
     async killProcess(): Promise<void> {
       child.kill('SIGKILL');

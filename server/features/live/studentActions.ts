@@ -73,7 +73,8 @@ export function createStudentActions(
       throw new RefusalError(liveRefusals.numberUsed);
     }
     classroom.notifyAudiences(device.sessionId, 'staff');
-    return { ...toStatus(device, state), identity };
+    const prompts = await store.listPrompts(device.sessionId);
+    return { ...toStatus(device, state), identity, prompts };
   }
 
   /** Returns true for a retry of the stored attempt, and refuses a second attempt. */

@@ -8,7 +8,7 @@ import { type ColorName, fontFamilies, usePalette } from '../../theme';
 
 const WORD_COLORS: ColorName[] = ['ink', 'caution', 'good', 'bad', 'muted'];
 /** A cloud of few words is not enlarged beyond this height, in the layout's units. */
-const MIN_VIEW_HEIGHT = 300;
+const MIN_VIEW_HEIGHT = 230;
 
 interface WordCloudProps {
   /** Not empty, and most frequent first. */

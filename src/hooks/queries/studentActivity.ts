@@ -24,18 +24,25 @@ export function useStudentStatus({ sessionId, token }: Admission) {
     key: getStatusKey(sessionId),
     load: () => backend.callEndpoint(liveEndpoints.getStudentStatus, {}, token),
     isFinal: status => status.hasEnded,
+    // Joining replies with a fresh status.
+    skipsFirstRefetch: status => status.identity === null,
   });
 }
 
 /** A call whose reply is the new status. */
-function useStatusAction<Input>(sessionId: string, call: (input: Input) => Promise<StudentStatus>) {
+function useStatusAction<Input, Reply extends StudentStatus>(
+  sessionId: string,
+  call: (input: Input) => Promise<Reply>,
+) {
   const queryCache = useQueryClient();
   const filter = { queryKey: getStatusKey(sessionId) };
   return useAction(
     async (input: Input) => {
-      queryCache.setQueryData(filter.queryKey, await call(input));
+      const reply = await call(input);
+      queryCache.setQueryData(filter.queryKey, reply);
       // A fetch that is in flight may have been answered before this call was.
       if (queryCache.isFetching(filter) > 0) void queryCache.invalidateQueries(filter);
+      return reply;
     },
     { showsErrorInline: true },
   );
@@ -56,13 +63,15 @@ export function useSubmitResponse({ sessionId, token }: Admission) {
 }
 
 /** The activity's prompts, with the answers that this device has given so far. */
-export function usePromptsAndDraft({ sessionId, token }: Admission) {
+export function usePromptsAndDraft({ sessionId, token }: Admission, promptsFromJoin?: Prompt[]) {
   const { backend, platform, createId } = useBaseServices();
   return useQuery({
     ...LOAD_ONCE,
     queryKey: ['student', sessionId, 'prompts'],
     async queryFn() {
-      const { prompts } = await backend.callEndpoint(liveEndpoints.getPrompts, {}, token);
+      const prompts =
+        promptsFromJoin ??
+        (await backend.callEndpoint(liveEndpoints.getPrompts, {}, token)).prompts;
       const draft = await storedDraft.load(platform.preferences);
       if (draft?.sessionId === sessionId) return { prompts, draft };
       const answers = createInitialAnswers(prompts, Math.random);

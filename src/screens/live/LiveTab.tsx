@@ -1,5 +1,6 @@
 import Radio from 'lucide-react-native/icons/radio';
 import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { CourseSelector } from '../../components/CourseSelector';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -25,20 +26,23 @@ import { ACTIVITY_ICONS } from './activityIcons';
 function ActivityRow({ activity, result }: ActivitySummary) {
   const { t, language } = useLocale();
   const navigation = useAppNavigation();
-  const details = result
-    ? [
-        formatDay(result.startedAt, language),
-        describeSubmittedCount(result.responses.length, result.rosterCount, t),
-      ]
-    : [t(`live.kinds.${activity.kind}`), t('questions.count', { count: activity.items.length })];
+  const detail = result
+    ? formatDay(result.startedAt, language)
+    : t('questions.count', { count: activity.items.length });
   return (
     <ListRow
       icon={ACTIVITY_ICONS[activity.kind]}
       title={activity.title}
-      subtitle={details.join(' · ')}
+      subtitle={[t(`live.kinds.${activity.kind}`), detail].join(' · ')}
       trailing={activity.state === 'running' && <Tag tone="gold" label={t('live.liveNow')} />}
       onPress={() => navigation.navigate('Activity', { activityId: activity.id })}
-    />
+    >
+      {result && (
+        <AppText variant="small" color="muted">
+          {describeSubmittedCount(result.responses.length, result.rosterCount, t)}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
 

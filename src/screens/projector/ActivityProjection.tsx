@@ -7,8 +7,9 @@ import { describeSubmittedCount } from '../../i18n/describeSubmittedCount';
 import { ItemResults } from './ItemResults';
 import { JoinPanel } from './JoinPanel';
 import { Leaderboard } from './Leaderboard';
-import { ProjectorPage, ProjectorText } from './ProjectorPage';
+import { ProjectorPage } from './ProjectorPage';
 import { ProjectorPlaceholder } from './ProjectorPlaceholder';
+import { ResultsSlide } from './ResultsSlide';
 
 export function ActivityProjection({ admission }: { admission: Admission }) {
   const { t } = useLocale();
@@ -20,16 +21,16 @@ export function ActivityProjection({ admission }: { admission: Admission }) {
   const countText = describeSubmittedCount(view.responseCount, view.rosterSize, t);
   if (view.leaderboard) {
     return (
-      <ProjectorPage title={title}>
+      <ResultsSlide title={title}>
         <Leaderboard {...view} leaderboard={view.leaderboard} />
-      </ProjectorPage>
+      </ResultsSlide>
     );
   }
   if (view.itemResults) {
     return (
-      <ProjectorPage title={title} trailing={<ProjectorText>{countText}</ProjectorText>}>
+      <ResultsSlide title={title} caption={countText}>
         <ItemResults results={view.itemResults} />
-      </ProjectorPage>
+      </ResultsSlide>
     );
   }
   // The code still works while this computer is offline; only the count is out of date.

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AggregateView } from '../../components/AggregateView';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -10,12 +10,11 @@ import type { ProjectorView } from '../../contract/liveSchemas';
 import { useLocale } from '../../hooks/useLocale';
 import { ProjectorText } from './ProjectorPage';
 
-const CLOUD_HEIGHT_RATIO = 0.58;
+const CLOUD_HEIGHT = 500;
 
 /** The aggregate of one item at a time. */
 export function ItemResults({ results }: { results: NonNullable<ProjectorView['itemResults']> }) {
   const { t } = useLocale();
-  const { height } = useWindowDimensions();
   const [itemIndex, setItemIndex] = useState(0);
   const { prompt, aggregate } = results[itemIndex];
   return (
@@ -26,7 +25,7 @@ export function ItemResults({ results }: { results: NonNullable<ProjectorView['i
           size="projector"
           aggregate={aggregate}
           optionLabels={prompt.options.map(option => option.label)}
-          cloudHeight={height * CLOUD_HEIGHT_RATIO}
+          cloudHeight={CLOUD_HEIGHT}
         />
       </Card>
       {results.length > 1 && (

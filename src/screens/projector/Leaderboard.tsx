@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FullScoreCard } from '../../components/FullScoreCard';
 import { type RankedEntry, RankedRow } from '../../components/RankedResults/RankedRow';
 import { ResultTiles } from '../../components/RankedResults/ResultTiles';
@@ -8,13 +8,10 @@ import { isFullScore } from '../../domain/analysis/ranking';
 import { useLocale } from '../../hooks/useLocale';
 import { ProjectorText } from './ProjectorPage';
 
-const MIN_TWO_COLUMN_WIDTH = 1000;
 /** With more full scorers, their card needs the whole width. */
-const MAX_SCORERS_BESIDE_RANKS = 8;
-const ROWS_PER_COLUMN = 5;
+const MAX_SCORERS_BESIDE_RANKS = 3;
 
 function RankColumn({ entries }: { entries: RankedEntry[] }) {
-  if (entries.length === 0) return null;
   return (
     <RowGroup>
       {entries.map(entry => (
@@ -31,7 +28,6 @@ interface LeaderboardProps extends Pick<ProjectorView, 'responseCount' | 'roster
 /** A quiz's top ten and every full scorer. */
 export function Leaderboard({ leaderboard, responseCount, rosterSize }: LeaderboardProps) {
   const { t } = useLocale();
-  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const { leaders, averagePoints, maxPoints } = leaderboard;
   const entries = leaders.map((leader, index) => ({ ...leader, id: String(index), maxPoints }));
   const scorers = entries.filter(isFullScore);
@@ -46,7 +42,7 @@ export function Leaderboard({ leaderboard, responseCount, rosterSize }: Leaderbo
     />
   );
 
-  if (hasTwoColumns && scorers.length > 0 && scorers.length <= MAX_SCORERS_BESIDE_RANKS) {
+  if (scorers.length > 0 && scorers.length <= MAX_SCORERS_BESIDE_RANKS) {
     return (
       <View className="flex-row items-start gap-6">
         <View className="flex-[5] gap-4">
@@ -61,10 +57,10 @@ export function Leaderboard({ leaderboard, responseCount, rosterSize }: Leaderbo
   }
 
   const otherEntries = entries.slice(scorers.length);
-  const columns =
-    hasTwoColumns && otherEntries.length > ROWS_PER_COLUMN
-      ? [otherEntries.slice(0, ROWS_PER_COLUMN), otherEntries.slice(ROWS_PER_COLUMN)]
-      : [otherEntries];
+  const splitIndex = Math.ceil(otherEntries.length / 2);
+  const columns = [otherEntries.slice(0, splitIndex), otherEntries.slice(splitIndex)].filter(
+    column => column.length > 0,
+  );
   return (
     <>
       {tiles}

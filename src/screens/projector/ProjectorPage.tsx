@@ -1,6 +1,6 @@
 import clsx from 'clsx';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/AppText';
 import { Page } from '../../components/Page';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
@@ -23,37 +23,20 @@ export function ProjectorText({ variant = 'body', className, ...textProps }: Pro
   );
 }
 
-interface ProjectorPageProps {
-  /** Omitted when the content has its own heading. */
-  title?: string;
-  trailing?: ReactNode;
-}
+type ProjectorPageProps = PropsWithChildren<Pick<ScrollViewProps, 'onContentSizeChange'>>;
 
 /** The frame of the classroom computer's page. It centres its content and keeps the screen on. */
-export function ProjectorPage({
-  title,
-  trailing,
-  children,
-}: PropsWithChildren<ProjectorPageProps>) {
+export function ProjectorPage({ onContentSizeChange, children }: ProjectorPageProps) {
   const isWide = useIsWideLayout();
   useKeepScreenAwake();
   return (
     <Page>
-      <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
-        <View
-          className={clsx(
-            'w-full max-w-[1800px] grow justify-center gap-5 self-center py-6',
-            isWide ? 'px-12' : 'px-4',
-          )}
-        >
-          {title ? (
-            <View className="flex-row flex-wrap items-center justify-between gap-x-8">
-              <ProjectorText variant="title" headingLevel={1} className="shrink">
-                {title}
-              </ProjectorText>
-              {trailing}
-            </View>
-          ) : null}
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={{ flexGrow: 1 }}
+        onContentSizeChange={onContentSizeChange}
+      >
+        <View className={clsx('grow justify-center gap-5 py-6', isWide ? 'px-12' : 'px-4')}>
           {children}
         </View>
       </ScrollView>

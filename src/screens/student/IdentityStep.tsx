@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
 import { QueryView } from '../../components/QueryView';
+import { TextField, type TextFieldHandle } from '../../components/TextField';
 import { type RosterEntry, rosterEntrySchema } from '../../domain/course/roster';
 import { useRememberedIdentity } from '../../hooks/queries/admission';
 import { useLocale } from '../../hooks/useLocale';
+import { translateKey } from '../../i18n/translateKey';
 import { StepHeading } from '../auth/StepHeading';
 import { AnotherCodeButton } from './PendingPage';
 import { RefusalNotice } from './RefusalNotice';
@@ -21,6 +21,7 @@ interface IdentityFormProps {
   onSubmit(identity: RosterEntry): void;
 }
 
+// react-hook-form would take the student bundle over its size limit, for two fields.
 function IdentityForm({
   defaultValues,
   submitLabel,
@@ -29,31 +30,44 @@ function IdentityForm({
   onSubmit,
 }: IdentityFormProps & { defaultValues: RosterEntry }) {
   const { t } = useLocale();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(rosterEntrySchema),
-    defaultValues,
-  });
-  const submitForm = handleSubmit(onSubmit);
+  const nameFieldRef = useRef<TextFieldHandle>(null);
+  const [values, setValues] = useState(defaultValues);
+  const [showsIssues, setShowsIssues] = useState(false);
+  const parsed = rosterEntrySchema.safeParse(values);
+
+  function getFieldProps(name: keyof RosterEntry) {
+    const issue = parsed.error?.issues.find(({ path }) => path[0] === name);
+    return {
+      value: values[name],
+      error: showsIssues && issue ? translateKey(t, issue.message) : undefined,
+      onChangeText: (text: string) => setValues(current => ({ ...current, [name]: text })),
+    };
+  }
+
+  function submitForm() {
+    setShowsIssues(true);
+    if (parsed.success) onSubmit(parsed.data);
+  }
+
   return (
     <View className="w-full max-w-[400px] gap-3 self-center">
       <StepHeading title={t('student.identity.title')} message={t('student.identity.message')} />
-      <FormTextField
-        control={control}
-        name="number"
+      <TextField
+        {...getFieldProps('number')}
         label={t('classroom.studentNumber')}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="next"
-        onSubmitEditing={() => setFocus('name')}
+        onSubmitEditing={() => nameFieldRef.current?.focus()}
       />
-      <FormTextField
-        control={control}
-        name="name"
+      <TextField
+        {...getFieldProps('name')}
+        ref={nameFieldRef}
         label={t('student.identity.name')}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
       <RefusalNotice error={error} />
       <Button className="mt-2" label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />

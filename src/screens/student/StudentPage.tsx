@@ -51,7 +51,7 @@ export function StudentPage({
     <Page>
       <KeyboardInsetView>
         <TitleBar title={title} onBack={onBack ?? exit} />
-        {header ? <PageColumn className="py-1">{header}</PageColumn> : null}
+        {header ? <PageColumn className="pb-1 pt-2">{header}</PageColumn> : null}
         <OfflineStrip />
         <PageScroll key={scrollKey} isScrollEnabled={isScrollEnabled}>
           {children}

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../../platform/types/base';
 export function subscribeToNotices(
   serverUrl: string,
   channel: string,
-  listener: () => void,
+  listener: (isFirstConnection: boolean) => void,
 ): Unsubscribe {
   const socket = connectSocket(serverUrl, {
     path: NOTICE_SOCKET_PATH,
@@ -15,7 +15,9 @@ export function subscribeToNotices(
     tryAllTransports: true,
     forceNew: true,
   });
-  socket.on('connect', listener);
-  socket.on(NOTICE_EVENT, listener);
+  let isFirstAttempt = true;
+  socket.io.on('reconnect_attempt', () => (isFirstAttempt = false));
+  socket.on('connect', () => listener(isFirstAttempt));
+  socket.on(NOTICE_EVENT, () => listener(false));
   return () => void socket.disconnect();
 }

@@ -1,3 +1,4 @@
+import { classroomEndpoints } from '../../contract/classroom';
 import { liveEndpoints } from '../../contract/live';
 import type { ActivityMonitor } from '../../contract/liveSchemas';
 import { buildResult } from '../../domain/live/buildResult';
@@ -34,5 +35,11 @@ export async function copyActivityResults(
   sessionId: string,
 ): Promise<void> {
   const monitor = await session.callEndpoint(liveEndpoints.monitorActivity, { sessionId });
-  await saveActivityResults(workspace, sessionId, monitor);
+  const activity = await workspace.getRecord('liveActivity', sessionId);
+  // A start whose reply was lost leaves an empty session behind, which must not end the draft.
+  if (activity?.state === 'draft' && monitor.participants.length === 0) {
+    await session.callEndpoint(classroomEndpoints.deleteSession, { sessionId });
+  } else {
+    await saveActivityResults(workspace, sessionId, monitor);
+  }
 }

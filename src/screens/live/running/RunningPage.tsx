@@ -1,18 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo } from 'react';
-import { Button } from '../../../components/Button';
+import { useWindowDimensions, View } from 'react-native';
 import { DetailPage } from '../../../components/DetailPage';
-import { Dock } from '../../../components/Dock';
 import { Notice } from '../../../components/Notice';
+import { PageScroll } from '../../../components/PageScroll';
 import { QueryView } from '../../../components/QueryView';
 import { ConnectionError } from '../../../contract/errors';
 import type { ActivityMonitor } from '../../../contract/liveSchemas';
 import type { RosterEntry } from '../../../domain/course/roster';
 import { listParticipation } from '../../../domain/live/listParticipation';
 import type { LiveActivity } from '../../../domain/live/records';
-import { useActivityMonitor, useEndActivity } from '../../../hooks/queries/live';
-import { useFeedback } from '../../../hooks/useFeedback';
+import { useActivityMonitor } from '../../../hooks/queries/live';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useLocale } from '../../../hooks/useLocale';
@@ -20,45 +19,14 @@ import { describeSubmittedCount } from '../../../i18n/describeSubmittedCount';
 import { JoinCard } from '../../classroom/JoinCard';
 import { ActivityMenu } from '../ActivityMenu';
 import { AggregateCards } from '../AggregateCards';
+import { EndDock } from './EndDock';
 import { ParticipationList } from './ParticipationList';
+
+const MIN_TWO_COLUMN_WIDTH = 1100;
 
 interface RunningPageProps {
   activity: LiveActivity;
   roster: readonly RosterEntry[];
-}
-
-interface EndDockProps {
-  activity: LiveActivity;
-  countText: string;
-  answeringCount: number;
-}
-
-function EndDock({ activity, countText, answeringCount: count }: EndDockProps) {
-  const { t } = useLocale();
-  const { requestConfirmation } = useFeedback();
-  const endActivity = useEndActivity(activity.id);
-
-  async function confirmEnd() {
-    const isConfirmed = await requestConfirmation({
-      title: t('live.end.title', { title: activity.title }),
-      message: count > 0 ? t('live.end.stillAnswering', { count }) : t('live.end.nobodyAnswering'),
-      confirmLabel: t('live.end.confirm'),
-      cancelLabel: t('live.end.keepRunning'),
-    });
-    if (isConfirmed) endActivity.mutate();
-  }
-
-  return (
-    <Dock title={countText} subtitle={t('live.running.stillAnswering', { answering: count })}>
-      <Button
-        variant="gold"
-        className="min-w-24"
-        label={t('live.end.action')}
-        isLoading={endActivity.isPending}
-        onPress={confirmEnd}
-      />
-    </Dock>
-  );
 }
 
 function MonitorView({
@@ -68,6 +36,7 @@ function MonitorView({
   isDisconnected,
 }: RunningPageProps & { monitor: ActivityMonitor; isDisconnected: boolean }) {
   const { t } = useLocale();
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const participants = useMemo(
     () => listParticipation(monitor.participants, roster),
     [monitor.participants, roster],
@@ -78,7 +47,7 @@ function MonitorView({
   );
   const submittedCount = participants.filter(({ submittedAt }) => submittedAt !== null).length;
 
-  const header = (
+  const overview = (
     <>
       {isDisconnected && (
         <Notice
@@ -102,7 +71,20 @@ function MonitorView({
   );
   return (
     <>
-      <ParticipationList activity={activity} participants={participants} header={header} />
+      <View className="w-full max-w-[1112px] flex-1 flex-row self-center">
+        {hasTwoColumns && (
+          <View className="w-[60%]">
+            <PageScroll>{overview}</PageScroll>
+          </View>
+        )}
+        <View className="flex-1">
+          <ParticipationList
+            activity={activity}
+            participants={participants}
+            header={!hasTwoColumns && overview}
+          />
+        </View>
+      </View>
       <EndDock
         activity={activity}
         countText={describeSubmittedCount(submittedCount, monitor.rosterSize, t)}
@@ -118,7 +100,7 @@ export function RunningPage(props: RunningPageProps) {
   const isDisconnected = !useIsOnline() || query.error instanceof ConnectionError;
   useKeepScreenAwake();
   return (
-    <DetailPage title={activity.title} actions={<ActivityMenu activity={activity} />}>
+    <DetailPage width="wide" title={activity.title} actions={<ActivityMenu activity={activity} />}>
       <QueryView query={query}>
         {monitor => <MonitorView {...props} monitor={monitor} isDisconnected={isDisconnected} />}
       </QueryView>

@@ -2,6 +2,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import type { Admission } from '../../../contract/classroom';
+import type { Prompt } from '../../../contract/liveSchemas';
 import type { RosterEntry } from '../../../domain/course/roster';
 import {
   useJoinActivity,
@@ -18,11 +19,13 @@ import { OutcomePage } from './OutcomePage';
 interface AnswerStepProps {
   admission: Admission;
   identity: RosterEntry;
+  /** Absent after a reload. */
+  promptsFromJoin?: Prompt[];
   onEditIdentity(): void;
 }
 
-function AnswerStep(props: AnswerStepProps) {
-  const query = usePromptsAndDraft(props.admission);
+function AnswerStep({ promptsFromJoin, ...props }: AnswerStepProps) {
+  const query = usePromptsAndDraft(props.admission, promptsFromJoin);
   if (!query.data) return <PendingPage title={props.admission.title} query={query} />;
   return <AnswerPages {...props} {...query.data} />;
 }
@@ -73,6 +76,7 @@ export function ActivityFlow({ admission }: { admission: Admission }) {
     <AnswerStep
       admission={admission}
       identity={identity}
+      promptsFromJoin={joinActivity.data?.prompts}
       onEditIdentity={() => setIsEditingIdentity(true)}
     />
   );

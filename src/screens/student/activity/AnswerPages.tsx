@@ -76,12 +76,17 @@ export function AnswerPages({ admission, identity, prompts, ...props }: AnswerPa
   const { t } = useLocale();
   const [draft, setDraft] = useStoredDraft(props.draft);
   const [isDragging, setIsDragging] = useState(false);
+  const [returnsToReview, setReturnsToReview] = useState(false);
   const pictureUris = usePromptPictures(admission, prompts);
   const submitResponse = useSubmitResponse(admission);
   const { answers, pageIndex } = draft;
   const prompt = prompts.at(pageIndex);
+  const nextIndex = returnsToReview ? prompts.length : pageIndex + 1;
 
-  const openPage = (index: number) => setDraft({ ...draft, pageIndex: index });
+  function openPage(index: number, isFromReview = false) {
+    setDraft({ ...draft, pageIndex: index });
+    setReturnsToReview(isFromReview);
+  }
   const setAnswer = (answer: Answer) =>
     setDraft({
       ...draft,
@@ -104,8 +109,8 @@ export function AnswerPages({ admission, identity, prompts, ...props }: AnswerPa
         {prompt ? (
           <Button
             className="flex-1"
-            label={t(pageIndex === prompts.length - 1 ? 'student.review.open' : 'common.next')}
-            onPress={() => openPage(pageIndex + 1)}
+            label={t(nextIndex === prompts.length ? 'student.review.open' : 'common.next')}
+            onPress={() => openPage(nextIndex)}
           />
         ) : (
           <SubmitButton
@@ -145,7 +150,7 @@ export function AnswerPages({ admission, identity, prompts, ...props }: AnswerPa
             prompts={prompts}
             answers={answers}
             pictureUris={pictureUris}
-            onOpenItem={openPage}
+            onOpenItem={index => openPage(index, true)}
           />
         </>
       )}

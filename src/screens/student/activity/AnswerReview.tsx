@@ -52,9 +52,11 @@ export function AnswerReview({ prompts, answers, pictureUris, onOpenItem }: Answ
             title={t('classroom.questionNumber', { number: index + 1 })}
             onPress={() => onOpenItem(index)}
           >
-            <AppText variant="small" color="muted" numberOfLines={2}>
-              {prompt.stem.label}
-            </AppText>
+            <TypesetView
+              text={prompt.stem.text.filter(block => block.kind !== 'picture')}
+              fontSize={14}
+              color="muted"
+            />
             <GivenAnswer prompt={prompt} answer={answers[index]} pictureUris={pictureUris} />
           </ListRow>
         ))}
