@@ -1,6 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { PATH_UNITS_PER_EM, type TypesetFormula } from '../../domain/richText/typesetText';
+import { ScrollingRow } from './ScrollingRow';
 import { LINE_CENTER_EM, type TextAppearance } from './textMetrics';
 
 /** Italic glyphs reach slightly past the formula's box. */
@@ -38,9 +39,5 @@ export function FormulaView({ formula, fontSize, color }: FormulaViewProps) {
     </View>
   );
   if (width <= MAX_SHRINKABLE_WIDTH_EM) return drawing;
-  return (
-    <ScrollView horizontal persistentScrollbar tabIndex={0} style={{ flexGrow: 0 }}>
-      {drawing}
-    </ScrollView>
-  );
+  return <ScrollingRow contentWidth={width * fontSize}>{drawing}</ScrollingRow>;
 }

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   span: { maxWidth: '100%', includeFontPadding: false },
 });
 
-function getFontFamily({ isBold, isItalic, isCode }: TypesetSpan): string {
+function chooseSpanFont({ isBold, isItalic, isCode }: TypesetSpan): string {
   if (isCode) return fontFamilies.code;
   if (isBold) return fontFamilies[isItalic ? 'question-bold-italic' : 'question-bold'];
   return fontFamilies[isItalic ? 'question-italic' : 'question'];
@@ -28,7 +28,7 @@ function InlineView({ inline, fontSize, color }: TextAppearance & { inline: Type
     return <FormulaView formula={inline} fontSize={fontSize} color={color} />;
   }
   const style: TextStyle = {
-    fontFamily: getFontFamily(inline),
+    fontFamily: chooseSpanFont(inline),
     fontSize: inline.script ? fontSize * SCRIPT_SCALE : fontSize,
     lineHeight: fontSize * LINE_HEIGHT_EM,
     top: inline.script && SCRIPT_OFFSETS_EM[inline.script] * fontSize,

@@ -3,8 +3,8 @@ import { MAX_QUESTION_POINTS, type Points } from '../common/points';
 import type { Question, QuestionContent } from './records';
 
 export const MAX_STEM_LENGTH = 10_000;
-export const MAX_OPTION_LENGTH = 4000;
-export const MAX_ANSWER_LENGTH = 200;
+const MAX_OPTION_LENGTH = 4000;
+const MAX_ANSWER_LENGTH = 200;
 export const MAX_TOPIC_LENGTH = 120;
 
 /** A question before it has an id and a course. */

@@ -50,8 +50,8 @@ function findKeyIndex(keyText: string, options: readonly string[]): number {
 }
 
 function inferType(keyText: string, options: readonly string[]): QuestionType {
-  // A lone letter with no options means that the options were not recognised.
-  if (options.length > 0 || /^[A-E]$/.test(keyText)) return 'mc';
+  // A lone letter with no options means that the options were not recognised; "e" is a number.
+  if (options.length > 0 || /^[A-Ea-d]$/.test(keyText)) return 'mc';
   return parseTruthValue(keyText) === null ? 'short' : 'tf';
 }
 

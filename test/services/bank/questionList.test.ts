@@ -45,6 +45,7 @@ test.each([
     { options: ['(a + b) / 2', 'a long\noption'] },
   ],
   ['1. Pick\nA) x\nB) y\nC) All of the above\nAnswer: C', { keepOptionOrder: true }],
+  ['1. Sky? A) Red B) Blue\nAnswer: B', { stem: 'Sky?', key: 'Blue' }],
   ['1. Year?\nA) 1\nB) 2\nAnswer: (B).', { key: '2' }],
 ])('reads %j', async (source, expected) => {
   expect((await readTestBank(source)).questions).toMatchObject([expected]);
