@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { extractPdfText } from '../support/renderPdf';
+import { chooseFile } from './support/chooseFile';
 import {
   captureDownload,
   clickButton,
@@ -10,7 +11,6 @@ import {
   openTab,
   savePreviewedPdf,
 } from './support/controls';
-import { pickFile } from './support/questions';
 import { signInToDemo } from './support/signIn';
 
 const NOTE = 'Add a tutorial on the chain rule';
@@ -57,18 +57,10 @@ test('flow: accreditation', async ({ page }) => {
     await fillField(page, 'What will you change?', NOTE);
     await clickButton(page, 'Save');
     await openTab(page, 'Evidence');
-    await pickFile(page, 'Add a file', {
-      name: 'notes.pdf',
-      mimeType: 'application/pdf',
-      buffer: Buffer.from('Plain text'),
-    });
+    await chooseFile(page, 'Add a file', 'notes.pdf', 'Plain text');
     await expect(page.getByRole('alert')).toContainText('notes.pdf is not a PDF or a picture');
     const picture = sharp({ create: { width: 80, height: 60, channels: 3, background: 'gold' } });
-    await pickFile(page, 'Add a file', {
-      name: 'Poster.png',
-      mimeType: 'image/png',
-      buffer: await picture.png().toBuffer(),
-    });
+    await chooseFile(page, 'Add a file', 'Poster.png', await picture.png().toBuffer());
     await clickButton(page, 'Save');
     await clickButton(page, /^Poster/);
     await expect(page.getByRole('img', { name: 'Poster' }).first()).toBeVisible();
@@ -108,11 +100,7 @@ test('a gradebook comes back with the exam’s column filled', async ({ page }) 
   const header = 'Student,ID,SIS User ID,Midterm (81)\nPoints Possible,,,20.00\n';
   const buildFile = (grade: string) =>
     `${header}"Tolland, Mira",7,20240101,${grade}\n"Guest, Ada",8,555,\n`;
-  await pickFile(page, 'Choose the gradebook', {
-    name: 'grades.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(buildFile('')),
-  });
+  await chooseFile(page, 'Choose the gradebook', 'grades.csv', buildFile(''));
   await expect(getVisibleText(page, '1 grade filled')).toBeVisible();
   await expect(getVisibleText(page, 'is not in this gradebook').first()).toBeVisible();
   const bytes = await captureDownload(page, () => clickButton(page, 'Save file'));

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { buildWorkbook } from '../support/buildWorkbook';
+import { chooseFile } from './support/chooseFile';
 import { clickButton, fillField, getVisibleText } from './support/controls';
 import { createCourse, openCourse } from './support/courses';
-import { pickFile } from './support/questions';
 import { pasteRoster } from './support/roster';
 import { signIn } from './support/signIn';
 
@@ -39,11 +39,7 @@ test('flow: class list', async ({ page }) => {
   const bytes = buildWorkbook({ sheets: [{ name: 'List', rowsXml }], sharedStrings });
   await clickButton(page, '2 students');
   await clickButton(page, 'Import a list');
-  await pickFile(page, 'Choose an Excel or CSV file', {
-    name: 'list.xlsx',
-    mimeType: '',
-    buffer: Buffer.from(bytes),
-  });
+  await chooseFile(page, 'Choose an Excel or CSV file', 'list.xlsx', bytes);
   await expect(page.getByRole('group', { name: '1 joining' })).toBeVisible();
   await expect(page.getByRole('group', { name: '1 leaving' })).toBeVisible();
   await clickButton(page, 'Save list');
