@@ -6,7 +6,7 @@ export const KEY_LINE =
   /^[ \t]*(?:(?:correct |right )?answer|ans|key|correct|(?:doğru )?(?:cevap|yan[ıi]t))[ \t]*[:=](.*)/im;
 const IGNORED_LINE = /^\s*((explanation|feedback|açıklama)\s*:|[-=]{3,}\s*$)/i;
 const OPTION_LINE = /^(\*\s*)?\(?([A-Ha-h]\)|[A-H]\.(?![A-Z]\.)|[a-h]\.(?=\s|$))(.*)/;
-const GAP_BEFORE_INLINE_OPTIONS = /([?:.])[ \t]{1,20}(?=A\) .{1,200}\sB\) )/g;
+const GAP_BEFORE_INLINE_OPTIONS = /([?:.])[ \t]{1,20}(?=A\) .{1,200}\sB\) )/;
 const CORRECT_SUFFIX = /\s(\((correct|doğru)\)|[✓✔])$/i;
 const MAX_LINE_COUNT = 50 * MAX_IMPORTED_QUESTIONS;
 
@@ -68,7 +68,9 @@ export function splitListItems(text: string, isQuestionStart: (line: string) => 
     addOptions(item.options, label, optionText, star !== undefined);
   }
 
-  const separatedText = text.replace(GAP_BEFORE_INLINE_OPTIONS, '$1\n');
+  const separatedText = text.replace(/^.*[ \t]A\) .*$/gm, line =>
+    KEY_LINE.test(line) ? line : line.replace(GAP_BEFORE_INLINE_OPTIONS, '$1\n'),
+  );
   let lineCount = 0;
   for (const { line, followsBlankLine } of iterateLines(separatedText, IGNORED_LINE)) {
     if (++lineCount > MAX_LINE_COUNT) throw new BankFormatError('too-many-rows');
