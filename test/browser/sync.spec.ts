@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { chooseFile } from './support/chooseFile';
 import {
   captureDownload,
   clickButton,
@@ -7,7 +8,7 @@ import {
   openTab,
 } from './support/controls';
 import { createCourse } from './support/courses';
-import { pickFile, writeQuestion } from './support/questions';
+import { writeQuestion } from './support/questions';
 import { signIn } from './support/signIn';
 import {
   confirmNewCode,
@@ -134,9 +135,8 @@ test('flow: lost phone, by backup file', async ({ page, signInOnNewDevice }) => 
   await page.close();
 
   const newPhone = await signInOnNewDevice(address);
-  const file = { name: 'backup.marksheaf', mimeType: 'application/octet-stream', buffer };
   await clickButton(newPhone, 'I have a workspace on another device');
-  await pickFile(newPhone, 'Choose a backup file', file);
+  await chooseFile(newPhone, 'Choose a backup file', 'backup.marksheaf', buffer);
   await fillField(newPhone, 'Recovery code', code);
   await clickButton(newPhone, 'Restore');
   await expectQuestion(newPhone, QUESTION.stem);

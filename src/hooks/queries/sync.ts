@@ -28,6 +28,7 @@ export function useSyncStatus() {
     if (isExpired) return 'signInNeeded';
     if (!isOnline) return 'offline';
     if (state.error) return 'failed';
+    if (state.isRunning && state.pendingDownloadCount > 0) return 'syncing';
     if (waitingCount === 0 && state.lastSyncedAt !== null) return 'upToDate';
     return state.isRunning ? 'syncing' : 'waiting';
   }
