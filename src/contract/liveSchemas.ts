@@ -39,7 +39,7 @@ export const promptSchema = z.object({
 });
 export type Prompt = z.infer<typeof promptSchema>;
 
-export const answerRuleSchema = z.object({
+const answerRuleSchema = z.object({
   type: z.enum(ITEM_TYPES),
   optionCount: z.int().min(0).max(MAX_CHOICE_COUNT),
   correctOptionIndex: optionIndexSchema.nullable(),

@@ -9,7 +9,7 @@ export interface ClassroomSession extends SessionSummary {
   startedAt: number;
 }
 
-export type NewSession = Omit<ClassroomSession, 'rosterSize' | 'endedAt' | 'copyConfirmedAt'>;
+type NewSession = Omit<ClassroomSession, 'rosterSize' | 'endedAt' | 'copyConfirmedAt'>;
 
 export interface SessionStore {
   /** Does nothing when the id exists, or when an open session has the join code. */

@@ -14,7 +14,7 @@ export interface StoredActivity extends ActivityRules {
   hiddenWords: string[];
 }
 
-export interface Submission {
+interface Submission {
   attemptId: string;
   answers: Answer[];
   points: Points;

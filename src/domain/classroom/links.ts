@@ -1,5 +1,5 @@
 /** The first path segment of the student pages, and of the projector page. */
-export type PublicPage = 'join' | 'show';
+type PublicPage = 'join' | 'show';
 
 export interface PublicLink {
   page: PublicPage;

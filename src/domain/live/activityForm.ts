@@ -51,7 +51,7 @@ export const activityFormSchema = z.object({
 });
 
 export type ActivityFormValues = z.input<typeof activityFormSchema>;
-export type ItemFormValues = z.input<typeof itemFormSchema>;
+type ItemFormValues = z.input<typeof itemFormSchema>;
 
 export function toItemFormValues(item: ActivityItem): ItemFormValues {
   const { type, stem, correctOptionIndex, acceptedAnswers, points } = item;

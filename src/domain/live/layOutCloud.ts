@@ -29,11 +29,11 @@ interface Box {
   height: number;
 }
 
-export interface PlacedWord extends WordCount, Box {
+interface PlacedWord extends WordCount, Box {
   fontSize: number;
 }
 
-export interface CloudLayout {
+interface CloudLayout {
   words: PlacedWord[];
   bounds: { left: number; top: number; width: number; height: number };
 }

@@ -7,7 +7,7 @@ export const ACTIVITY_KINDS = ['quiz', 'poll', 'cloud', 'ranking'] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 export const SCORE_VISIBILITIES = ['onSubmit', 'onResults'] as const;
-export type ScoreVisibility = (typeof SCORE_VISIBILITIES)[number];
+type ScoreVisibility = (typeof SCORE_VISIBILITIES)[number];
 
 /** A quiz has the bank's three types, a poll `mc`, a cloud `words` and a ranking `order`. */
 export const ITEM_TYPES = ['mc', 'tf', 'short', 'words', 'order'] as const;

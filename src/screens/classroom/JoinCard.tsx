@@ -1,5 +1,5 @@
 import Presentation from 'lucide-react-native/icons/presentation';
-import { type PropsWithChildren, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -25,13 +25,8 @@ interface JoinCardProps {
   qrToken: string;
 }
 
-/** How students join, on the instructor's own screen. `children` follow the code. */
-export function JoinCard({
-  sessionId,
-  joinCode,
-  qrToken,
-  children,
-}: PropsWithChildren<JoinCardProps>) {
+/** How students join, on the instructor's own screen. */
+export function JoinCard({ sessionId, joinCode, qrToken }: JoinCardProps) {
   const { t } = useLocale();
   const joinAddress = useJoinAddress();
   const { cardClass, textClass, qrSize, codeSize } = LAYOUTS[useIsWideLayout() ? 'wide' : 'narrow'];
@@ -45,7 +40,6 @@ export function JoinCard({
           {joinAddress}
         </AppText>
         <JoinCodeText code={joinCode} fontSize={codeSize} />
-        {children}
         <Button
           size="compact"
           className="mt-2"

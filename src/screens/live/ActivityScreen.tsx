@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { DetailPage } from '../../components/DetailPage';
 import { QueryView } from '../../components/QueryView';
 import { createBlankItem } from '../../domain/live/activityForm';
@@ -19,7 +18,7 @@ interface ActivityPagesProps {
 }
 
 /** One route follows an activity from its editor, through running, to its results. */
-function ActivityPages({ activityId, unsavedDraft }: ActivityPagesProps): ReactNode {
+function ActivityPages({ activityId, unsavedDraft }: ActivityPagesProps) {
   const { t } = useLocale();
   const query = useActivity(activityId);
   if (query.data === null && unsavedDraft) return <ActivityEditor draft={unsavedDraft} />;
