@@ -101,10 +101,8 @@ test('flow: second device', async ({ page, signInOnNewDevice }) => {
   });
 
   await test.step('the restored version reaches the other device', async () => {
-    await Promise.all([
-      page.waitForResponse('**/sync/push'),
-      clickButton(page, 'Restore the other'),
-    ]);
+    await clickButton(page, 'Restore the other');
+    await Promise.all([page.waitForResponse('**/sync/push'), clickButton(page, 'Replace')]);
     await clickButton(laptop, 'Sync now');
     await clickButton(laptop, 'Back');
     await expectQuestion(laptop, 'What is 1 + 3?');

@@ -19,7 +19,7 @@ function readQueuedPage(replica: Replica, filter: QueueFilter): Promise<RecordVe
     replica,
     `WHERE rowid IN (
        WITH head AS (
-         SELECT rowid AS row_id, push_rank, coalesce(octet_length(body), 0) AS byte_length
+         SELECT rowid AS row_id, push_rank, iif(state = 'live', octet_length(body), 0) AS byte_length
          FROM records WHERE ${QUEUE_CONDITIONS[filter]} AND byte_length <= ${MAX_RECORD_BYTES}
          ORDER BY push_rank, rowid LIMIT ${MAX_PAGE_RECORDS}
        ), offsets AS (

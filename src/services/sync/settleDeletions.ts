@@ -51,26 +51,27 @@ async function logContestedParent(
   if (records.some(record => record.state === 'live')) transaction[deleteMethod](parentId);
 }
 
-/** Undeletes each file that either version of a conflict refers to, such as a replaced scan. */
-async function reviveContestedFiles(replica: Replica, transaction: Transaction): Promise<void> {
-  const files = await selectVersions(
+/** Undeletes each replaced scan or generation that either version of a conflict refers to. */
+async function undeleteDependencies(replica: Replica, transaction: Transaction): Promise<void> {
+  const dependencies = await selectVersions(
     replica,
-    `AS file INDEXED BY unpurged_tombstones
-     WHERE kind = 'file' AND state <> 'live' AND state <> 'cascadeDeleted' AND body IS NOT NULL
+    `AS dependency INDEXED BY unpurged_tombstones
+     WHERE kind IN ('file', 'examGeneration')
+       AND state <> 'live' AND state <> 'cascadeDeleted' AND body IS NOT NULL
        AND EXISTS (
          SELECT 1 FROM records AS entry CROSS JOIN records AS winner
            ON winner.kind = entry.body ->> '$.discarded.kind'
            AND winner.id = entry.body ->> '$.discarded.id'
          WHERE entry.kind = 'syncConflict' AND entry.state = 'live' AND entry.is_queued
-           AND instr(entry.body || coalesce(winner.body, ''), file.id)
+           AND instr(entry.body || coalesce(winner.body, ''), dependency.id)
        )`,
   );
-  for (const file of files) putVersionBody(transaction, file);
+  for (const dependency of dependencies) putVersionBody(transaction, dependency);
 }
 
 /** Reconciles deletions with concurrent edits of other records. Call it after a complete merge. */
 export async function settleDeletions(replica: Replica): Promise<void> {
-  await replica.runWrite(transaction => reviveContestedFiles(replica, transaction));
+  await replica.runWrite(transaction => undeleteDependencies(replica, transaction));
   for (const scope of SCOPES) {
     await replica.runWrite(async transaction => {
       for (const { id } of await listContestedParents(replica, scope)) {

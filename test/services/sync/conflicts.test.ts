@@ -162,6 +162,16 @@ describe.each(['phone', 'laptop'])('when the %s syncs first', firstName => {
     expect(await laptop.workspace.listRecords('examGeneration')).toMatchObject([{ exportedAt: 5 }]);
   });
 
+  test('a renamed exam keeps the generation that the other device replaced', async () => {
+    const { phone, laptop, syncBoth } = await createDevices();
+    const exam = await phone.workspace.getRecord('exam', EXAM_ID);
+    await deleteRecord(phone, 'examGeneration', exam.currentGenerationId);
+    await putRecord(phone, 'exam', { ...exam, currentGenerationId: null });
+    await putRecord(laptop, 'exam', { ...exam, name: 'Renamed' });
+    await syncBoth();
+    expect(await phone.workspace.countRecords('examGeneration')).toBe(1);
+  });
+
   test('a sheet layout wins over a newer deletion', async () => {
     const { phone, laptop, syncBoth } = await createDevices();
     await putRecord(phone, 'sheetLayout', { ...EXAM_SCOPE, id: 'layout' });

@@ -13,6 +13,7 @@ import {
 } from '../../../hooks/queries/sync';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLocale } from '../../../hooks/useLocale';
+import type { LoggedConflict } from '../../../services/sync/loadConflictLog';
 import { ConflictCard } from './ConflictCard';
 
 export function ConflictLogScreen() {
@@ -21,8 +22,17 @@ export function ConflictLogScreen() {
   const restore = useRestoreConflict();
   const dismiss = useDismissConflicts();
 
-  const restoreGroup = (group: ConflictGroup) =>
+  const confirmReplacement = () =>
+    requestConfirmation({
+      title: t('sync.conflicts.replace.title'),
+      message: t('sync.conflicts.replace.message'),
+      confirmLabel: t('sync.conflicts.replace.action'),
+    });
+
+  async function restoreConflict({ group, current }: LoggedConflict) {
+    if (current && !group.deletedParent && !(await confirmReplacement())) return;
     restore.mutate(group, { onSuccess: () => showSuccess(t('sync.conflicts.restored')) });
+  }
 
   async function confirmDismissal(groups: ConflictGroup[]) {
     const isConfirmed = await requestConfirmation({
@@ -45,7 +55,7 @@ export function ConflictLogScreen() {
             renderItem={conflict => (
               <ConflictCard
                 conflict={conflict}
-                onRestore={() => restoreGroup(conflict.group)}
+                onRestore={() => restoreConflict(conflict)}
                 onDismiss={() => confirmDismissal([conflict.group])}
               />
             )}
