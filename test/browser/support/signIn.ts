@@ -3,15 +3,23 @@ import { expect, type Page } from '@playwright/test';
 
 const DEMO_SEED_TIMEOUT_MS = 90_000;
 
+async function readDevMailboxCode(page: Page, address: string): Promise<string> {
+  const [{ code }] = await (await page.request.get('/mailbox', { params: { to: address } })).json();
+  return code;
+}
+
 /** Signs in through the screens, by default to a new account on the free tier. */
-export async function signIn(page: Page, address = `${randomUUID()}@example.edu`): Promise<string> {
+export async function signIn(
+  page: Page,
+  address = `${randomUUID()}@example.edu`,
+  readCode = readDevMailboxCode,
+): Promise<string> {
   await page.goto('/sign-in');
   await page.getByRole('textbox', { name: 'Email address' }).fill(address);
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
   await codeField.waitFor();
-  const [{ code }] = await (await page.request.get('/mailbox', { params: { to: address } })).json();
-  await codeField.fill(code);
+  await codeField.fill(await readCode(page, address));
   await page.getByRole('heading', { name: 'Courses', exact: true }).waitFor();
   return address;
 }
