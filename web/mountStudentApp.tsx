@@ -1,7 +1,18 @@
+import type { Admission } from '../src/contract/classroom';
 import type { PublicLink } from '../src/domain/classroom/links';
+import { createWebBasePlatform } from '../src/platform/web/base';
 import { StudentFlow } from '../src/screens/student/StudentFlow';
+import { storedVisit } from '../src/services/student/enterSession';
 import { mountPublicPage } from './mountPublicPage';
 
-export function mountStudentApp(link: PublicLink): void {
+/** `admission` is stored as the last visit, to which enterSession falls back for an expired code. */
+export async function mountStudentApp(
+  link: PublicLink,
+  admission: Admission | null,
+): Promise<void> {
+  if (link.code && admission) {
+    const visit = { code: link.code, admission, enteredAt: Date.now() };
+    await storedVisit.save(createWebBasePlatform().preferences, visit);
+  }
   mountPublicPage(link, (code, openCode) => <StudentFlow code={code} navigation={{ openCode }} />);
 }

@@ -1,6 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { RecordKind } from '../../src/domain/workspace/recordKinds';
+import { useAccountServices } from '../../src/hooks/useAccountServices';
+import { useAppServices } from '../../src/hooks/useAppServices';
 import { PretendClassBar } from './PretendClassBar';
+import { sendPretendAttendance } from './sendPretendAttendance';
+import { sendPretendClass } from './sendPretendClass';
 
-/** Each tool shows itself only while it has a session to act on. */
+/** Not a useWorkspaceQuery, which works only inside a screen. */
+function useNewestRecords<Kind extends RecordKind>(kind: Kind) {
+  const { workspace } = useAccountServices();
+  const { data: records = [], refetch } = useQuery({
+    queryKey: ['dev', kind],
+    queryFn: () => workspace.listRecords(kind),
+  });
+  useEffect(
+    () => workspace.subscribeToChanges(change => change.affectsKind(kind) && refetch()),
+    [workspace, kind, refetch],
+  );
+  return [...records].sort((first, second) => second.updatedAt - first.updatedAt);
+}
+
+/** Offers a pretend class for the newest running activity or open attendance session. */
 export function ClassroomTools() {
-  return <PretendClassBar />;
+  const services = useAppServices();
+  const activity = useNewestRecords('liveActivity').find(({ state }) => state === 'running');
+  const session = useNewestRecords('attendanceSession').find(({ endedAt }) => endedAt === null);
+  if (session && session.updatedAt > (activity?.updatedAt ?? 0)) {
+    return (
+      <PretendClassBar
+        subtitle="Scans the attendance code"
+        sendClass={workspace => sendPretendAttendance(services, workspace, session)}
+      />
+    );
+  }
+  if (!activity) return null;
+  return (
+    <PretendClassBar
+      subtitle="Answers the running activity"
+      sendClass={workspace => sendPretendClass(services, workspace, activity)}
+    />
+  );
 }

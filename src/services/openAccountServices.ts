@@ -1,5 +1,6 @@
 import type { Account } from '../contract/auth';
 import { systemClock } from '../domain/common/time';
+import { startAttendanceReminders } from './attendance/startAttendanceReminders';
 import { startClassroomUpkeep } from './classroom/startClassroomUpkeep';
 import type { DeviceServices } from './createDeviceServices';
 import { refreshPlan } from './plan/purchases';
@@ -60,6 +61,7 @@ async function startAccountServices(
     appLock.stop,
     startPlanRefresh(services),
     startExamReminders({ workspace, notifier, settings, i18n, onError }),
+    startAttendanceReminders({ workspace, notifier, i18n, onError }),
     startCrashReports(crashReporter, settings),
     replica.close,
   ];

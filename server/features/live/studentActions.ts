@@ -1,9 +1,7 @@
-import { randomInt } from 'node:crypto';
 import { classroomRefusals } from '../../../src/contract/classroom';
 import { liveRefusals } from '../../../src/contract/live';
 import type { StudentStatus } from '../../../src/contract/liveSchemas';
 import { commonRefusals } from '../../../src/contract/refusal';
-import { DAY_MS } from '../../../src/domain/common/time';
 import type { RosterEntry } from '../../../src/domain/course/roster';
 import { normalizeStudentNumber } from '../../../src/domain/course/studentNumber';
 import { areValidAnswers, scoreAnswers, sumPoints } from '../../../src/domain/live/answerRules';
@@ -12,12 +10,9 @@ import type { ServerContext } from '../../context';
 import { RefusalError } from '../../http/route';
 import type { JoinedDevice } from '../classroom/admitStudent';
 import type { Classroom } from '../classroom/createClassroom';
+import { tryCountDevice } from '../classroom/tryCountDevice';
 import { areScoresVisible } from './scoreVisibility';
 import type { LiveStore, Participant, StudentState } from './store';
-
-/** Limits an activity to 16,000 devices. One counter would serialize a whole hall's joins. */
-const JOIN_COUNTER_COUNT = 16;
-const JOIN_LIMIT_PER_COUNTER = { maxCount: 1000, windowMs: DAY_MS };
 
 export function createStudentActions(
   { clock, rateLimiter }: ServerContext,
@@ -55,8 +50,7 @@ export function createStudentActions(
   }
 
   async function consumeJoinLimit(sessionId: string): Promise<void> {
-    const key = `live-join:${sessionId}:${randomInt(JOIN_COUNTER_COUNT)}`;
-    if (!(await rateLimiter.tryConsume(key, JOIN_LIMIT_PER_COUNTER))) {
+    if (!(await tryCountDevice(rateLimiter, sessionId))) {
       throw new RefusalError(liveRefusals.activityFull);
     }
   }

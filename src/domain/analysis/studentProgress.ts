@@ -7,7 +7,6 @@ import { getScoreRatio } from './ranking';
 
 const MIN_OVERALL_RATIO = 0.5;
 const MAX_RELATIVE_DROP = 0.2;
-const MIN_ATTENDANCE_RATIO = 0.7;
 const MIN_SESSION_COUNT = 3;
 
 type Concern = 'lowOverall' | 'dropped' | 'missedExam' | 'lowAttendance';
@@ -61,7 +60,7 @@ function hasDropped(results: readonly CountedResult[]): boolean {
 
 function hasLowAttendance(attendance: AttendanceRate | null): boolean {
   if (!attendance || attendance.sessionCount < MIN_SESSION_COUNT) return false;
-  return attendance.ratio !== null && attendance.ratio < MIN_ATTENDANCE_RATIO;
+  return attendance.isUnderMinimum;
 }
 
 export function assessProgress(record: StudentRecord): StudentProgress {

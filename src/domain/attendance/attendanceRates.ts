@@ -1,7 +1,10 @@
-import { indexBy } from '../common/collections';
-import type { Student } from '../course/records';
 import { normalizeStudentNumber } from '../course/studentNumber';
-import type { AttendanceSession } from './records';
+import {
+  type Attendee,
+  listStatuses,
+  type MarkedSession,
+  type RegisterStatus,
+} from './markedSession';
 
 export interface AttendanceRate {
   presentCount: number;
@@ -9,33 +12,35 @@ export interface AttendanceRate {
   sessionCount: number;
   /** Null while no session counts for the student. */
   ratio: number | null;
+  isUnderMinimum: boolean;
+}
+
+export function computeRate(
+  statuses: readonly RegisterStatus[],
+  minimumPercent: number,
+): AttendanceRate {
+  const presentCount = statuses.filter(status => status === 'present').length;
+  const sessionCount = presentCount + statuses.filter(status => status === 'absent').length;
+  const ratio = sessionCount > 0 ? presentCount / sessionCount : null;
+  const isUnderMinimum = 100 * presentCount < minimumPercent * sessionCount;
+  return { presentCount, sessionCount, ratio, isUnderMinimum };
+}
+
+export function selectEndedSessions(sessions: readonly MarkedSession[]): MarkedSession[] {
+  return sessions.filter(({ session }) => session.endedAt !== null);
 }
 
 /** Returns the rate of each of `students`, by normalized student number. */
 export function computeAttendanceRates(
-  sessions: readonly AttendanceSession[],
-  students: readonly Student[],
+  sessions: readonly MarkedSession[],
+  students: readonly Attendee[],
+  minimumPercent: number,
 ): Map<string, AttendanceRate> {
-  const endedSessions = sessions
-    .filter(session => session.endedAt !== null)
-    .map(({ startedAt, marks }) => ({
-      startedAt,
-      marksByNumber: indexBy(marks, mark => normalizeStudentNumber(mark.studentNumber)),
-    }));
-
+  const endedSessions = selectEndedSessions(sessions);
   return new Map(
-    students.map(student => {
-      const studentNumber = normalizeStudentNumber(student.number);
-      let presentCount = 0;
-      let sessionCount = 0;
-      for (const { startedAt, marksByNumber } of endedSessions) {
-        const unmarkedStatus = startedAt < student.addedAt ? 'excused' : 'absent';
-        const status = marksByNumber.get(studentNumber)?.status ?? unmarkedStatus;
-        if (status !== 'excused') sessionCount++;
-        if (status === 'present') presentCount++;
-      }
-      const ratio = sessionCount > 0 ? presentCount / sessionCount : null;
-      return [studentNumber, { presentCount, sessionCount, ratio }];
-    }),
+    students.map(student => [
+      normalizeStudentNumber(student.number),
+      computeRate(listStatuses(endedSessions, student), minimumPercent),
+    ]),
   );
 }

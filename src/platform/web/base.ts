@@ -1,23 +1,15 @@
 import { Fragment } from 'react';
 import { ScrollView } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 import type { BasePlatform, KeyValueStore, Unsubscribe } from '../types/base';
+import { getDeviceId } from './getDeviceId';
 import { loadLottieView } from './loadLottieView';
 import { QrScanner } from './QrScanner';
-
-const DEVICE_ID_KEY = 'deviceId';
 
 const localStorageStore: KeyValueStore = {
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),
 };
-
-async function getDeviceId(): Promise<string> {
-  const deviceId = localStorage.getItem(DEVICE_ID_KEY) ?? createUuid();
-  localStorage.setItem(DEVICE_ID_KEY, deviceId);
-  return deviceId;
-}
 
 function subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe {
   const controller = new AbortController();

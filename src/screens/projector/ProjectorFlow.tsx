@@ -37,8 +37,10 @@ function LinkCodeStep({ error, onComplete }: { error?: string; onComplete(code: 
 function LinkedSession({ code, openCode }: Required<ProjectorFlowProps>) {
   const { t } = useLocale();
   const { data: admission, error, refetch } = useProjectorAdmission(code);
-  const SessionView = admission && PROJECTOR_VIEWS[admission.kind];
-  if (admission && SessionView) return <SessionView admission={admission} />;
+  if (admission) {
+    const SessionView = PROJECTOR_VIEWS[admission.kind];
+    return <SessionView admission={admission} />;
+  }
   if (!error) return <ProjectorPlaceholder error={null} />;
   return (
     <LinkCodeStep

@@ -10,8 +10,10 @@ import { STUDENT_VIEWS } from './studentViews';
 function SessionEntry({ code }: { code: string }) {
   const { t } = useLocale();
   const query = useStudentAdmission(code);
-  const SessionView = query.data && STUDENT_VIEWS[query.data.kind];
-  if (query.data && SessionView) return <SessionView admission={query.data} />;
+  if (query.data) {
+    const SessionView = STUDENT_VIEWS[query.data.kind];
+    return <SessionView admission={query.data} />;
+  }
   if (query.error instanceof RefusedCallError) return <JoinCodeStep error={query.error.message} />;
   return <PendingPage title={t('student.title')} query={query} />;
 }

@@ -7,7 +7,6 @@ async function reconcileSession(services: ClassroomServices, summary: SessionSum
   const { workspace, session } = services;
   const { id: sessionId, courseId } = summary;
   const handler = SESSION_HANDLERS[summary.kind];
-  if (!handler) return;
 
   // A record that is merely absent belongs to another of the account's devices.
   if (!(await workspace.getRecord(handler.recordKind, sessionId))) {

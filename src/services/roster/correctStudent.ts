@@ -1,6 +1,7 @@
 import type { Student } from '../../domain/course/records';
 import { getStudentId, type RosterEntry } from '../../domain/course/roster';
 import { normalizeStudentNumber } from '../../domain/course/studentNumber';
+import { moveAttendanceMarks } from '../attendance/moveAttendanceMarks';
 import { moveStudentResults } from '../grading/moveStudentResults';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
@@ -10,23 +11,6 @@ type NumberChange = Parameters<typeof moveStudentResults>[2];
 
 function isSameNumber(first: string, second: string): boolean {
   return normalizeStudentNumber(first) === normalizeStudentNumber(second);
-}
-
-async function moveAttendanceMarks(
-  workspace: Workspace,
-  transaction: Transaction,
-  { courseId, fromNumber, toNumber }: NumberChange,
-): Promise<void> {
-  for (const session of await workspace.listRecords('attendanceSession', { courseId })) {
-    const movedMark = session.marks.find(mark => isSameNumber(mark.studentNumber, fromNumber));
-    if (!movedMark) continue;
-    const marks = session.marks.filter(mark => mark !== movedMark);
-    // A mark that the student made under the correct number stands.
-    if (!marks.some(mark => isSameNumber(mark.studentNumber, toNumber))) {
-      marks.push({ ...movedMark, studentNumber: toNumber });
-    }
-    transaction.putRecord('attendanceSession', { ...session, marks });
-  }
 }
 
 async function moveLiveResponses(

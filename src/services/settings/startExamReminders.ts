@@ -3,6 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import { indexBy } from '../../domain/common/collections';
 import { parseIsoDate } from '../../domain/common/time';
 import type { Notifier, ScheduledNotification } from '../../platform/types/notifier';
+import { replaceNotifications } from '../replaceNotifications';
 import type { Workspace } from '../workspace/createWorkspace';
 import type { DeviceSettingsService } from './loadDeviceSettings';
 
@@ -45,11 +46,7 @@ export function startExamReminders(options: ExamReminderOptions): () => Promise<
   async function replaceReminders(): Promise<void> {
     const isEnabled = !isStopped && settings.store.getState().remindsOnExamDay;
     const reminders = isEnabled ? await listReminders(workspace, i18n) : [];
-    for (const id of await notifier.listScheduledIds()) {
-      const isObsolete = id.startsWith(ID_PREFIX) && reminders.every(other => other.id !== id);
-      if (isObsolete) await notifier.cancelNotification(id);
-    }
-    for (const reminder of reminders) await notifier.scheduleNotification(reminder);
+    await replaceNotifications(notifier, ID_PREFIX, reminders);
   }
   const updateReminders = () => mutex.runExclusive(replaceReminders).catch(onError);
 

@@ -15,7 +15,7 @@ const CAMERA_FILE = join(tmpdir(), `marksheaf-camera-${process.pid}.y4m`);
 const NEUTRAL_CHROMA = 128;
 const PRINT_DPI = 150;
 
-/** For `test.use`. Chromium then plays the picture of `showToCamera` as its camera. */
+/** For `test.use`. Chromium then plays the picture of `writeCameraFrame` as its camera. */
 export const FAKE_CAMERA_OPTIONS = {
   permissions: ['camera'],
   launchOptions: {
@@ -27,11 +27,15 @@ export const FAKE_CAMERA_OPTIONS = {
   },
 };
 
-/** Photographs `sheet` at a tilt. Chromium reads the file each time that a page opens the camera. */
-export function showToCamera(sheet: GreyImage): Promise<void> {
-  const { width, height, pixels } = photographSheet(sheet, { tiltDegrees: 18, rotationDegrees: 7 });
+/** Chromium reads the frame each time that a page opens the camera. */
+export function writeCameraFrame({ width, height, pixels }: GreyImage): Promise<void> {
   const header = `YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
   return writeFile(CAMERA_FILE, [header, pixels, Buffer.alloc(pixels.length / 2, NEUTRAL_CHROMA)]);
+}
+
+/** Photographs `sheet` at a tilt. */
+export function showToCamera(sheet: GreyImage): Promise<void> {
+  return writeCameraFrame(photographSheet(sheet, { tiltDegrees: 18, rotationDegrees: 7 }));
 }
 
 /** Each of `letters` is one question's marks: "B", "" for a blank or "AC" for a double. */

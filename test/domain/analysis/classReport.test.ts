@@ -84,9 +84,9 @@ describe('falling behind', () => {
 
   test('includes low attendance from the third session', () => {
     const attendanceRates = new Map([
-      ['1', { presentCount: 1, sessionCount: 2, ratio: 0.5 }],
-      ['2', { presentCount: 2, sessionCount: 3, ratio: 2 / 3 }],
-      ['3', { presentCount: 7, sessionCount: 10, ratio: 0.7 }],
+      ['1', { presentCount: 1, sessionCount: 2, ratio: 0.5, isUnderMinimum: true }],
+      ['2', { presentCount: 2, sessionCount: 3, ratio: 2 / 3, isUnderMinimum: true }],
+      ['3', { presentCount: 7, sessionCount: 10, ratio: 0.7, isUnderMinimum: false }],
     ]);
     const report = buildReport(PERFECT_ROWS, PERFECT_ROWS, { attendanceRates });
     expect(listConcerns(report)).toEqual([[], ['lowAttendance'], []]);

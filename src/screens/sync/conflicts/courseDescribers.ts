@@ -84,6 +84,18 @@ export const courseDescribers: RecordDescribers = {
     }),
   }),
 
+  attendanceManualMark: ({ courseId, studentNumber, status, markedAt }, context) => ({
+    name: describeStudent(context, courseId, studentNumber),
+    fields: listFields(context, {
+      date: formatDay(markedAt, context.language),
+      status: context.t(`attendance.status.${status}`),
+    }),
+  }),
+
+  attendanceMinimum: ({ percent }, { t }) => ({
+    fields: [[t('attendance.minimum.label'), String(percent)]],
+  }),
+
   attendanceSession({ courseId, week, startedAt, endedAt, marks }, context) {
     const markFields = marks.map(({ studentNumber, status }): DescribedField => [
       describeStudent(context, courseId, studentNumber),

@@ -1,0 +1,46 @@
+import type { TFunction } from 'i18next';
+import type { Register, RegisterRow } from '../domain/attendance/register';
+import type { Turnout } from '../domain/attendance/sessionEntries';
+import type { Language } from '../domain/common/language';
+import { formatPercent } from './formatNumbers';
+
+interface Locale {
+  t: TFunction;
+  language: Language;
+}
+
+/** Keeps one decimal, so that a rate just under the minimum is not shown as equal to it. */
+export function formatRate(ratio: number | null, language: Language): string {
+  return ratio === null ? '–' : formatPercent(ratio, language, 1);
+}
+
+/** Without a roster nobody is known to be absent, so no total is given. */
+export function describeTurnout(turnout: Turnout, hasRoster: boolean, t: TFunction): string {
+  const { presentCount: present, expectedCount: total } = turnout;
+  return hasRoster
+    ? t('attendance.presentOf', { present, total })
+    : t('attendance.presentCount', { present });
+}
+
+export function describeRegisterRow({ rate }: RegisterRow, { t, language }: Locale): string {
+  return t(rate.isUnderMinimum ? 'attendance.register.rowUnder' : 'attendance.register.row', {
+    present: rate.presentCount,
+    total: rate.sessionCount,
+    rate: formatRate(rate.ratio, language),
+  });
+}
+
+export function listRegisterFigures(
+  { sessions, rows, meanRatio }: Register,
+  { t, language }: Locale,
+) {
+  const underMinimumCount = rows.filter(row => row.rate.isUnderMinimum).length;
+  return [
+    {
+      value: String(sessions.length),
+      label: t('attendance.register.sessions', { count: sessions.length }),
+    },
+    { value: formatRate(meanRatio, language), label: t('attendance.register.average') },
+    { value: String(underMinimumCount), label: t('attendance.register.underMinimum') },
+  ];
+}
