@@ -9,6 +9,7 @@ import { gradeDraft, type GradedExam } from '../../domain/grading/gradeExam';
 import type { SheetResult } from '../../domain/grading/records';
 import type { DisplayedPicture } from '../../hooks/queries/grading';
 import { useAccountServices } from '../../hooks/useAccountServices';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { usePreference } from '../../hooks/usePreference';
 import { formatScore } from '../../i18n/formatAnswers';
@@ -27,7 +28,17 @@ import { useLeaveConfirmation } from './useLeaveConfirmation';
 function AnswersSummary({ sheet }: SheetProps) {
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
+  const isWide = useIsWideLayout();
   const closeDialog = () => setIsOpen(false);
+  if (isWide) {
+    return (
+      <>
+        <StatusCounts score={sheet.score} />
+        <AnswerGrid sheet={sheet} />
+        <IdentityButtons sheet={sheet} />
+      </>
+    );
+  }
   return (
     <View className="-my-1 -mr-4 flex-row items-center">
       <StatusCounts score={sheet.score} />

@@ -1,13 +1,14 @@
 import { createDuplicateDetector } from '../../domain/grading/repeatedScans';
-import { MAX_BATCH_PAGE_COUNT, STILL_DIMENSION } from '../../domain/grading/scanLimits';
+import { MAX_BATCH_PAGE_COUNT } from '../../domain/grading/scanLimits';
+import type { GreyImage } from '../../domain/image/greyImage';
 import { isBlankPage } from '../../domain/image/isBlankPage';
 import type { PickedFile } from '../../platform/types/files';
-import type { ImageCodec, PdfPages } from '../../platform/types/scanning';
+import type { ImageCodec } from '../../platform/types/scanning';
 import { saveDraft } from '../grading/results';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
 import { createPageReader, type ScanRefusal } from './createPageReader';
-import { type FileRefusal, isPdfFile, openScanFile } from './openScanFile';
+import { type FileRefusal, forEachPage, isPdfFile, openScanFile } from './openScanFile';
 
 export type ImportRefusal = ScanRefusal | FileRefusal;
 
@@ -96,10 +97,9 @@ async function importFiles(workspace: Workspace, input: ImportInput): Promise<Im
   }
 
   async function importPage(
-    pages: PdfPages,
+    image: GreyImage | null,
     pageIndex: number,
   ): Promise<PageOutcome | ImportRefusal> {
-    const image = await pages.renderPage(pageIndex, STILL_DIMENSION).catch(() => null);
     if (!image) return { cause: 'unreadable-file' };
     // Only an even page can be the back of a sheet in a double-sided scan.
     if (pageIndex % 2 === 1 && isBlankPage(image)) return 'blank';
@@ -118,17 +118,10 @@ async function importFiles(workspace: Workspace, input: ImportInput): Promise<Im
       recordOutcome(file.name, null, opened);
       continue;
     }
-    try {
-      for (let index = 0; index < opened.value.pageCount && !signal.aborted; index++) {
-        recordOutcome(
-          file.name,
-          isPdfFile(file) ? index + 1 : null,
-          await importPage(opened.value, index),
-        );
-      }
-    } finally {
-      await opened.value.close();
-    }
+    await forEachPage(opened.value, signal, async (image, pageIndex) => {
+      const pageNumber = isPdfFile(file) ? pageIndex + 1 : null;
+      recordOutcome(file.name, pageNumber, await importPage(image, pageIndex));
+    });
   }
   return progress;
 }

@@ -1,6 +1,7 @@
 import { MEGABYTE } from '../../domain/common/fileLimits';
 import type { Result } from '../../domain/common/result';
-import { MAX_SCAN_FILE_MEGABYTES } from '../../domain/grading/scanLimits';
+import { MAX_SCAN_FILE_MEGABYTES, STILL_DIMENSION } from '../../domain/grading/scanLimits';
+import type { GreyImage } from '../../domain/image/greyImage';
 import type { PickedFile } from '../../platform/types/files';
 import type { ImageCodec, PdfPages } from '../../platform/types/scanning';
 
@@ -31,4 +32,30 @@ export async function openScanFile(
     close: async () => undefined,
   };
   return { ok: true, value: picture };
+}
+
+/**
+ * Visits each page while the next one is decoded, and then closes `pages`. `image` is null for a
+ * page that could not be decoded.
+ */
+export async function forEachPage(
+  pages: PdfPages,
+  signal: AbortSignal,
+  visitPage: (image: GreyImage | null, pageIndex: number) => Promise<void>,
+): Promise<void> {
+  const decodePage = (pageIndex: number) =>
+    pageIndex < pages.pageCount
+      ? pages.renderPage(pageIndex, STILL_DIMENSION).catch(() => null)
+      : null;
+  let decoding = decodePage(0);
+  try {
+    for (let pageIndex = 0; pageIndex < pages.pageCount && !signal.aborted; pageIndex++) {
+      const image = await decoding;
+      decoding = decodePage(pageIndex + 1);
+      await visitPage(image, pageIndex);
+    }
+  } finally {
+    await decoding;
+    await pages.close();
+  }
 }

@@ -13,7 +13,6 @@ import type { ExamItem } from '../../../domain/exam/records';
 import { listDoubtfulAnswerIndexes } from '../../../domain/grading/doubts';
 import type { SheetAnswer } from '../../../domain/grading/records';
 import type { AnswerStatus } from '../../../domain/grading/scoreResult';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useLocale } from '../../../hooks/useLocale';
 import { formatAnswer, formatBubbles } from '../../../i18n/formatAnswers';
 import { formatPoints } from '../../../i18n/formatNumbers';
@@ -79,13 +78,12 @@ function AnswerTile({ number, item, answer, status, isDoubtful, onPress }: Answe
 
 /** Every answer as a tile, which opens it for correction. */
 export function AnswerGrid({ sheet }: SheetProps) {
-  const isWide = useIsWideLayout();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const doubtfulIndexes = listDoubtfulAnswerIndexes(sheet);
   return (
     <View className="-m-[3px] flex-row flex-wrap">
       {listSheetItems(sheet).map((item, index) => (
-        <View key={index} className={clsx('p-[3px]', isWide ? 'w-[12.5%]' : 'w-1/5')}>
+        <View key={index} className="w-1/5 p-[3px]">
           <AnswerTile
             number={index + 1}
             item={item}
