@@ -15,7 +15,7 @@ export const seedAttendance: DemoStep = async ({ workspace, course, students, ra
     .sort((first, second) => first.ability - second.ability)
     .slice(0, IRREGULAR_STUDENT_COUNT);
   const getAttendanceProbability = (student: DemoStudent, week: number) =>
-    irregularStudents.includes(student) ? 0.8 - 0.07 * week : 0.86 + 0.14 * student.ability;
+    irregularStudents.includes(student) ? 0.8 - 0.07 * week : 0.87 + 0.07 * student.ability;
 
   for (const week of createRange(WEEK_COUNT, 1)) {
     const startedAt = new Date(course.createdAt + (7 * (week - 1) + 1) * DAY_MS).setHours(

@@ -61,8 +61,9 @@ export function useStartSession(
     async (week: number) => {
       const sessionId = pendingSessionId.current ?? services.workspace.createId();
       pendingSessionId.current = sessionId;
-      // Not awaited: the class must not wait for an answer to the permission prompt.
-      notifier.requestPermission().catch(showError);
+      const permission = notifier.requestPermission().catch(showError);
+      // A phone needs the answer before it schedules the reminder. A browser's prompt can be ignored.
+      if (notifier.deliversWhileClosed) await permission;
       const title = t('attendance.publicTitle', { code });
       await startSession(services, { sessionId, courseId, week, title });
       pendingSessionId.current = null;

@@ -39,7 +39,7 @@ export function StartCard({ course, sessions, hasRoster }: StartCardProps) {
     <Card variant="feature" className="gap-3">
       <View className="flex-row items-center justify-between gap-3">
         <AppText variant="heading" headingLevel={2} className="shrink">
-          {t('attendance.start.title')}
+          {t('attendance.start.title', { week })}
         </AppText>
         <Stepper
           label={t('attendance.week')}

@@ -15,6 +15,10 @@ import { useLocale } from '../../../hooks/useLocale';
 import { useRotatingCode } from '../../../hooks/useRotatingCode';
 import { ProjectorDialog } from '../../classroom/ProjectorDialog';
 
+/** The widest code and the ring, in multiples of the code's font size. */
+const CODE_ROW_EM_WIDTH = 8;
+const MIN_FONT_SIZE = 30;
+
 type MonitorQuery = ReturnType<typeof useSessionMonitor>;
 
 function UnavailableCode({ query }: { query: MonitorQuery }) {
@@ -63,12 +67,18 @@ export function TypedCodeCard({ sessionId, query }: { sessionId: string; query: 
   const code = useRotatingCode(query);
   const joinAddress = useJoinAddress();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [fontSize, setFontSize] = useState(MIN_FONT_SIZE);
   if (!code || !query.data) return null;
   return (
     <Card variant="feature" className="gap-2">
-      <View className="flex-row items-center justify-between gap-2">
-        <JoinCodeText code={code.joinCode} fontSize={40} />
-        <CountdownRing clockOffsetMs={query.data.clockOffsetMs} size={52} />
+      <View
+        className="flex-row items-center justify-between gap-2"
+        onLayout={({ nativeEvent }) =>
+          setFontSize(Math.max(MIN_FONT_SIZE, nativeEvent.layout.width / CODE_ROW_EM_WIDTH))
+        }
+      >
+        <JoinCodeText code={code.joinCode} fontSize={fontSize} />
+        <CountdownRing clockOffsetMs={query.data.clockOffsetMs} size={1.25 * fontSize} />
       </View>
       <View>
         <AppText variant="small" color="muted">

@@ -98,6 +98,8 @@ export function EntryList({
           <GroupedRow index={index} rowCount={matches.length}>
             <EntryRow
               entry={entry}
+              // The class may be looking at an open session's screen.
+              showsNumber={!isOpen || isSearching}
               onToggle={() => setStatus(entry, entry.status === 'present' ? 'absent' : 'present')}
               onOpenMenu={() => setMenuEntry(entry)}
             />

@@ -53,5 +53,5 @@ export function EntryMenu({ session, entry, onSetStatus, onClose }: EntryMenuPro
       onPress: () => releaseMark.mutate(number, { onSuccess }),
     });
   }
-  return <ActionMenu title={name} actions={actions} onClose={onClose} />;
+  return <ActionMenu title={`${name} (${number})`} actions={actions} onClose={onClose} />;
 }

@@ -21,11 +21,12 @@ const STATUS_TONES = {
 
 interface EntryRowProps {
   entry: SessionEntry;
+  showsNumber: boolean;
   onToggle(): void;
   onOpenMenu(): void;
 }
 
-export function EntryRow({ entry, onToggle, onOpenMenu }: EntryRowProps) {
+export function EntryRow({ entry, showsNumber, onToggle, onOpenMenu }: EntryRowProps) {
   const { t, language } = useLocale();
   const { name, number, status, mark } = entry;
   const { className, textColor } = STATUS_TONES[status];
@@ -37,7 +38,7 @@ export function EntryRow({ entry, onToggle, onOpenMenu }: EntryRowProps) {
       <ListRow
         variant="flat"
         title={name}
-        subtitle={sourceText ? `${number} · ${sourceText}` : number}
+        subtitle={[showsNumber && number, sourceText].filter(Boolean).join(' · ')}
         trailing={
           <View className="-mr-4 flex-row items-center">
             <Touchable

@@ -14,7 +14,11 @@ export function SessionScreen({ route }: ScreenProps<'AttendanceSession'>) {
     ? `${query.data.course.code} · ${t('common.week', { week: query.data.session.week })}`
     : t('attendance.title');
   return (
-    <DetailPage title={title} actions={query.data && <SessionMenu {...query.data} />}>
+    <DetailPage
+      title={title}
+      width={query.data?.session.endedAt === null ? 'wide' : 'form'}
+      actions={query.data && <SessionMenu {...query.data} />}
+    >
       <QueryView query={query}>
         {detail =>
           detail.session.endedAt === null ? (
