@@ -14,7 +14,7 @@ export function hasClearNumber(result: SheetResult): boolean {
 }
 
 /** True when the two hold different pages of one generation's sheet. */
-export function canJoinResults(first: SheetResult, second: SheetResult): boolean {
+function canJoinResults(first: SheetResult, second: SheetResult): boolean {
   return (
     first.generationId === second.generationId &&
     first.answers.every(

@@ -15,13 +15,10 @@ import type { Workspace } from '../workspace/createWorkspace';
 import { writeResults } from './writeResults';
 
 /** A scanned page or typed answers, not saved yet. */
-export interface DraftSheet {
+interface SaveDraftInput {
   result: SheetResult;
   /** The picture of `result.pages[0]`. Null for typed answers. */
   jpegBytes: Uint8Array | null;
-}
-
-interface SaveDraftInput extends DraftSheet {
   /** The clashing result that the instructor chose to replace. Without it, both are kept for review. */
   replacedResultId?: string;
 }
