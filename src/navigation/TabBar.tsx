@@ -9,6 +9,21 @@ import { useLocale } from '../hooks/useLocale';
 import { layout, shadows } from '../theme';
 import { TABS } from './tabs';
 
+/** Fades the page out under the floating bar, so that no text shows in the gap below it. */
+function BottomFade({ height }: { height: number }) {
+  return (
+    <View className="absolute inset-x-0 bottom-0" style={{ height, pointerEvents: 'none' }}>
+      <GradientFill
+        direction="vertical"
+        stops={[
+          { offset: 0, color: 'page', opacity: 0 },
+          { offset: 0.5, color: 'page' },
+        ]}
+      />
+    </View>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useLocale();
   const isRail = useIsWideLayout();
@@ -19,40 +34,43 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     : { right: insets.right + gutter, height: tabBarHeight };
 
   return (
-    <View
-      role="navigation"
-      className="absolute rounded-[20px] bg-surface"
-      style={[anchor, extent, shadows.floating]}
-    >
+    <>
+      {!isRail && <BottomFade height={anchor.bottom + tabBarHeight + gutter} />}
       <View
-        role="tablist"
-        className={clsx(
-          'flex-1 items-center',
-          isRail ? 'gap-2 py-3' : 'flex-row justify-around px-1',
-        )}
+        role="navigation"
+        className="absolute rounded-[20px] bg-surface"
+        style={[anchor, extent, shadows.floating]}
       >
-        {TABS.map(({ name, icon }, index) => {
-          const isSelected = state.index === index;
-          const contentColor = isSelected ? 'on-action' : 'ink';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              className={clsx(
-                'h-16 w-16 shrink items-center justify-center gap-0.5 rounded-full pb-1',
-                isSelected ? 'bg-action' : 'bg-surface',
-              )}
-            >
-              <Icon icon={icon} color={contentColor} />
-              <AppText variant="captionStrong" color={contentColor} maxFontSizeMultiplier={1.1}>
-                {t(`common.tabs.${name}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        <View
+          role="tablist"
+          className={clsx(
+            'flex-1 items-center',
+            isRail ? 'gap-2 py-3' : 'flex-row justify-around px-1',
+          )}
+        >
+          {TABS.map(({ name, icon }, index) => {
+            const isSelected = state.index === index;
+            const contentColor = isSelected ? 'on-action' : 'ink';
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(name)}
+                className={clsx(
+                  'h-16 w-16 shrink items-center justify-center gap-0.5 rounded-full pb-1',
+                  isSelected ? 'bg-action' : 'bg-surface',
+                )}
+              >
+                <Icon icon={icon} color={contentColor} />
+                <AppText variant="captionStrong" color={contentColor} maxFontSizeMultiplier={1.1}>
+                  {t(`common.tabs.${name}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }

@@ -15,6 +15,8 @@ const VARIANTS = {
   danger: { className: 'border border-bad bg-bad-tint', contentColor: 'bad' },
 } satisfies Record<string, { className: string; contentColor: ColorName }>;
 
+const DISABLED_GOLD = { className: 'bg-on-dock-muted', contentColor: 'on-gold' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress(): unknown;
@@ -40,7 +42,9 @@ export function Button({
   className,
 }: ButtonProps) {
   const palette = usePalette();
-  const { className: variantClassName, contentColor } = VARIANTS[variant];
+  // Dimmed gold turns muddy on the dock.
+  const { className: variantClassName, contentColor } =
+    variant === 'gold' && isDisabled ? DISABLED_GOLD : VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { type ColorName, usePalette } from '../../theme';
 
 interface GradientFillProps {
-  stops: { offset: number; color: ColorName }[];
+  stops: { offset: number; color: ColorName; opacity?: number }[];
   direction: 'vertical' | 'diagonal';
 }
 
@@ -23,8 +23,8 @@ export function GradientFill({ stops, direction }: GradientFillProps) {
             x2={direction === 'diagonal' ? 1 : 0}
             y2={1}
           >
-            {stops.map(({ offset, color }) => (
-              <Stop key={offset} offset={offset} stopColor={palette[color]} />
+            {stops.map(({ offset, color, opacity = 1 }) => (
+              <Stop key={offset} offset={offset} stopColor={palette[color]} stopOpacity={opacity} />
             ))}
           </LinearGradient>
         </Defs>

@@ -9,7 +9,7 @@ export function ResponsiveGrid({ children }: PropsWithChildren) {
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {cells.map(cell => (
-        <View key={cell.key} className={isWide ? 'w-1/2 p-1.5' : 'w-full p-1.5'}>
+        <View key={cell.key} className={isWide ? 'w-1/2 grow p-1.5' : 'w-full p-1.5'}>
           {cell}
         </View>
       ))}

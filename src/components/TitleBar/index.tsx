@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -26,7 +27,7 @@ export function TitleBar({ title, onBack, actions }: TitleBarProps) {
           variant="heading"
           headingLevel={1}
           numberOfLines={2}
-          className="mx-[92px] py-1 text-center"
+          className={clsx('py-1 text-center', actions ? 'mx-[92px]' : 'mx-14')}
         >
           {title}
         </AppText>
