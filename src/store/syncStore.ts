@@ -11,7 +11,7 @@ export interface SyncProgress {
   unreadableRecordCount: number;
 }
 
-export interface SyncState extends SyncProgress {
+interface SyncState extends SyncProgress {
   isRunning: boolean;
   /** Why the last round failed. Null after a round that succeeded. */
   error: unknown;

@@ -47,7 +47,7 @@ test('a second tab takes the workspace over, and the first can take it back', as
 
   await clickButton(page, 'Use it here');
   await expect(page.getByRole('group', { name: /MAT101|PHY112/ })).toHaveCount(2);
-  await expect(secondTab.getByRole('heading')).toHaveText('Marksheaf is open in another tab');
+  await expect(secondTab.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
 });
 
 test('a second account on one device sees nothing of the first, which keeps its data', async ({

@@ -35,6 +35,6 @@ test('the lock covers an open dialog, which keeps its text until the user unlock
   const unlockButton = await dialog.findByText('Unlock', {}, WAIT_OPTIONS);
 
   await act(async () => fireEvent.press(unlockButton));
-  expect(screen.queryByText('Marksheaf is locked')).toBeNull();
+  expect(screen.queryByText('Unlock')).toBeNull();
   expect(dialog.getByDisplayValue('Unsaved')).toBeTruthy();
 });

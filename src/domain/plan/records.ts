@@ -1,7 +1,7 @@
 import type { WorkspaceRecord } from '../workspace/record';
 
 /** One device's count for one month. Each device has its own record, so that counts never conflict. */
-export interface ScanUsage extends WorkspaceRecord {
+interface ScanUsage extends WorkspaceRecord {
   /** YYYY-MM. */
   month: string;
   sheetCount: number;

@@ -19,7 +19,7 @@ export interface RecordVersion extends RecordKey {
   body: string | null;
 }
 
-export type ConflictCause =
+type ConflictCause =
   /** Another version of the same record won. */
   | 'concurrentEdit'
   /** The record was edited while its course or exam was deleted on another device. */

@@ -17,6 +17,7 @@ const HEADER_BYTE_COUNT = MAGIC.length + 1 + SALT_BYTE_COUNT;
 const LENGTH_BYTE_COUNT = 4;
 /** Keeps a damaged length from exhausting memory. */
 const MAX_FRAME_BYTES = 128 * MEGABYTE;
+const READ_AHEAD_BYTES = 2 * MEGABYTE;
 
 export interface BackupManifest {
   createdAt: number;
@@ -67,13 +68,20 @@ export async function createFrameReader(cipher: Cipher, input: InputFile, recove
   const key = await importBackupKey(cipher, recoveryCode, await readBackupHeader(input));
   let offset = HEADER_BYTE_COUNT;
   let frameIndex = 0;
+  let unreadBytes: Uint8Array = new Uint8Array();
 
-  function readNextBytes(byteCount: number): Promise<Uint8Array> {
+  async function readNextBytes(byteCount: number): Promise<Uint8Array> {
     offset += byteCount;
     if (byteCount === 0 || byteCount > MAX_FRAME_BYTES || offset > input.byteLength) {
       throw new UserFacingError('sync.errors.damagedBackup');
     }
-    return input.readRange(offset - byteCount, offset);
+    if (unreadBytes.length < byteCount) {
+      const end = Math.min(offset + READ_AHEAD_BYTES, input.byteLength);
+      unreadBytes = await input.readRange(offset - byteCount, end);
+    }
+    const bytes = unreadBytes.subarray(0, byteCount);
+    unreadBytes = unreadBytes.subarray(byteCount);
+    return bytes;
   }
 
   return {

@@ -1,7 +1,8 @@
+import { MEGABYTE } from '../../domain/common/fileLimits';
 import type { RecordVersion } from '../../domain/sync/records';
 import type { Cipher } from '../../platform/types/cipher';
 import type { InputFile } from '../../platform/types/largeFiles';
-import type { SqlDatabase } from '../../platform/types/storage';
+import type { SqlDatabase, SqlStatement } from '../../platform/types/storage';
 import { decodeJson } from '../sync/jsonBytes';
 import { mergeIncoming } from '../sync/recordVersions';
 import { addRecoveryCode, listRecoveryCodes } from '../sync/recoveryCodes';
@@ -11,6 +12,9 @@ import { buildPutContentStatement } from '../workspace/fileContents';
 import type { Replica } from '../workspace/openReplica';
 import { PURGE_STATEMENTS } from '../workspace/transaction';
 import { type BackupManifest, createFrameReader, readBackupHeader } from './backupFormat';
+
+/** Each commit waits for the disk, so files are stored several at a time. */
+const TARGET_BATCH_BYTES = 4 * MEGABYTE;
 
 interface RestoreRequest {
   cipher: Cipher;
@@ -28,6 +32,24 @@ export async function findBackupCode(replica: Replica, cipher: Cipher, input: In
     if (await reader.readFrame()) return code;
   }
   return null;
+}
+
+async function storeFileContents(
+  database: SqlDatabase,
+  fileIds: string[],
+  readContent: () => Promise<Uint8Array>,
+): Promise<void> {
+  const statements: SqlStatement[] = [];
+  let batchBytes = 0;
+  for (const fileId of fileIds) {
+    const bytes = await readContent();
+    statements.push(buildPutContentStatement(fileId, bytes));
+    batchBytes += bytes.length;
+    if (batchBytes < TARGET_BATCH_BYTES) continue;
+    await database.executeBatch(statements.splice(0));
+    batchBytes = 0;
+  }
+  await database.executeBatch(statements);
 }
 
 /** Authenticates every frame. File contents are stored at once, and stay unused without records. */
@@ -48,9 +70,7 @@ async function readBackup(database: SqlDatabase, request: RestoreRequest) {
   for (let pageIndex = 0; pageIndex < recordPageCount; pageIndex++) {
     records.push(...decodeJson<RecordVersion[]>(await readIntactFrame()));
   }
-  for (const fileId of fileIds) {
-    await database.executeBatch([buildPutContentStatement(fileId, await readIntactFrame())]);
-  }
+  await storeFileContents(database, fileIds, readIntactFrame);
   return { createdAt, records };
 }
 

@@ -25,7 +25,7 @@ export interface SyncClientOptions {
 }
 
 /** `needsNewCode` when the account has no synced workspace, and `needsExistingCode` when it has. */
-export type LinkOutcome = 'linked' | 'needsNewCode' | 'needsExistingCode';
+type LinkOutcome = 'linked' | 'needsNewCode' | 'needsExistingCode';
 
 interface RoundControls {
   onProgress?(): void;

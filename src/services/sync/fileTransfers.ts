@@ -4,7 +4,7 @@ import { countFileChunks, FILE_CHUNK_BYTES } from '../../domain/sync/limits';
 import { buildPutContentStatement, readFileContent } from '../workspace/fileContents';
 import type { SyncConnection } from './syncConnection';
 
-export interface FileTransfer {
+interface FileTransfer {
   id: string;
   hashedId: string;
 }

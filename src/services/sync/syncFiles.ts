@@ -4,6 +4,9 @@ import { listMissingFiles, listStoredFileIds } from '../workspace/fileContents';
 import { downloadFile, type ShouldPause, uploadFile } from './fileTransfers';
 import type { SyncConnection } from './syncConnection';
 
+/** The count of pending uploads is saved at this interval, because each save waits for the disk. */
+const FILES_PER_PROGRESS_SAVE = 10;
+
 interface TransferOptions {
   concurrency: number;
   shouldPause: ShouldPause;
@@ -59,6 +62,7 @@ export async function syncFiles(
   try {
     await transferAll(uploads, options, async file => {
       if (await uploadFile(connection, file, options.shouldPause)) pendingUploadCount--;
+      if (pendingUploadCount % FILES_PER_PROGRESS_SAVE !== 0) return;
       await replica.writeState({ pendingUploadCount });
       onProgress();
     });

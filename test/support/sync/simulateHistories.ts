@@ -107,11 +107,13 @@ async function simulateHistory(random: RandomSource) {
   const keptIds = [...(await listCurrentEditIds(device)), ...(await listLoggedEditIds(device))];
   const missingFileIds = (await listMissingFiles(device.replica)).map(file => file.id);
   const isLost = (id: string) => !keptIds.includes(id) || missingFileIds.includes(id);
-  return {
+  const outcome = {
     conflictCount: (await device.listConflicts()).length,
     lostEditCount: expectedEditIds.filter(isLost).length,
     hasDiverged: new Set(await Promise.all(devices.map(dumpDevice))).size > 1,
   };
+  await Promise.all(devices.map(({ workspace }) => workspace.close()));
+  return outcome;
 }
 
 /** Runs the real sync code on three devices with skewed clocks, deletes, faults and restarts. */
