@@ -14,7 +14,7 @@ const TRACE_DEVIATIONS = 3.5;
 /** The rim has fewer samples than the whole bubble, and lies next to the ring. */
 const RIM_NOISE_RATIO = 1.5;
 /** The light estimate can hide this much ink for each unit of a shadow's depth. */
-const SHADOW_INK_LOSS = 0.03;
+const SHADOW_INK_LOSS = 0.06;
 const PALE_DEFICIT_RATIO = 0.3;
 const MIN_PALE_DEFICIT = 0.035;
 const MIN_WASHED_OUT_COUNT = 2;
