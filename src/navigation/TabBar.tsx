@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import clsx from 'clsx';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { GradientFill } from '../components/GradientFill';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
