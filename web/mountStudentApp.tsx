@@ -5,7 +5,7 @@ import { StudentFlow } from '../src/screens/student/StudentFlow';
 import { storedVisit } from '../src/services/student/enterSession';
 import { mountPublicPage } from './mountPublicPage';
 
-/** `admission` is stored as the last visit, to which enterSession falls back for an expired code. */
+/** `admission` is also stored as the last visit, which enterSession uses after a reload. */
 export async function mountStudentApp(
   link: PublicLink,
   admission: Admission | null,
@@ -14,5 +14,7 @@ export async function mountStudentApp(
     const visit = { code: link.code, admission, enteredAt: Date.now() };
     await storedVisit.save(createWebBasePlatform().preferences, visit);
   }
-  mountPublicPage(link, (code, openCode) => <StudentFlow code={code} navigation={{ openCode }} />);
+  mountPublicPage(link, (code, openCode) => (
+    <StudentFlow code={code} initialAdmission={admission} navigation={{ openCode }} />
+  ));
 }

@@ -1,7 +1,7 @@
+import { toQrMarks } from '../../src/domain/attendance/toQrMarks';
 import { createRange } from '../../src/domain/common/collections';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/common/time';
 import { setManualMarks } from '../../src/services/attendance/manualMarks';
-import { toQrMarks } from '../../src/services/attendance/runSession';
 import type { DemoStep, DemoStudent } from './demoContext';
 
 const WEEK_COUNT = 9;

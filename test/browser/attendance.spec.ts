@@ -32,13 +32,15 @@ test('acceptance 8: an expired QR code is rejected, and a fresh one is recorded 
 
   await test.step('a phone that opens the link at once is recorded, although its bundle takes 25 s', async () => {
     await slowStudent.route(/mountStudentApp/, route => expiry.then(() => route.continue()));
-    await slowStudent.goto(capturedLink, { waitUntil: 'commit' });
-    await slowStudent.waitForResponse(response => response.status() === 410, { timeout: 45_000 });
+    await Promise.all([
+      slowStudent.waitForRequest(/mountStudentApp/),
+      slowStudent.goto(capturedLink, { waitUntil: 'commit' }),
+      expiry,
+    ]);
     await confirmIdentity(slowStudent, '102', 'Jonas Okafor');
     await expectRecorded(slowStudent);
   });
 
-  await expiry;
   const student = await openDevice(capturedLink);
   await expect(getVisibleText(student, 'This code has expired')).toBeVisible();
 

@@ -174,3 +174,16 @@ test('the PDF lists those under the minimum before the whole class', async () =>
   );
   expect(text).toMatch(/Under 70%.*Işıl Öztürk.*All students.*Mira Tolland.*100%/s);
 });
+
+test.each([14, 28])(
+  'a PDF of %i sessions keeps the longest student number on one line',
+  async sessionCount => {
+    const { course, register } = await createEndedSession();
+    const sessions = Array(sessionCount).fill({ ...register.sessions[0], week: 14 });
+    const statuses = Array(sessionCount).fill('present');
+    const rows = [{ ...register.rows[0], number: '202400001001', statuses }];
+    const report = buildRegisterReport(course, { ...register, sessions, rows }, context);
+    const [text] = await extractPdfText(await buildReportPdf(context, report));
+    expect(text).toContain('202400001001');
+  },
+);

@@ -59,7 +59,9 @@ test('a corrected number takes its attendance along', async () => {
       week: 1,
       startedAt: 1,
       endedAt: 2,
-      marks: [{ studentNumber: '90001', status: 'present', source: 'qr', markedAt: 1 }],
+      marks: [
+        { studentNumber: '90001', name: 'Mira', status: 'present', source: 'qr', markedAt: 1 },
+      ],
     }),
   );
   await correctStudent(workspace, students[0], CORRECTED_ENTRY);

@@ -17,6 +17,7 @@ export interface AttendanceMark {
 export interface AttendanceSession extends CourseRecord {
   week: number;
   startedAt: number;
+  /** Equals `startedAt` for a session that was taken by hand. */
   endedAt: number | null;
   /** The QR marks, copied from the server when the session ends. */
   marks: AttendanceMark[];

@@ -97,7 +97,6 @@ function AttendanceOverview({ attendance }: { attendance: CourseAttendance }) {
       ))}
       {openSessions.length === 0 && (
         <StartCard
-          key={sessions.length}
           course={attendance.course}
           sessions={sessions}
           hasRoster={attendance.roster.length > 0}

@@ -29,9 +29,12 @@ export function StartCard({ course, sessions, hasRoster }: StartCardProps) {
   const navigation = useAppNavigation();
   const { clock } = useAccountServices().workspace;
   const isOnline = useIsOnline();
-  const [week, setWeek] = useState(() => suggestWeek(sessions, course.weekCount, clock.now()));
-  const openSession = (sessionId: string) =>
+  const [chosenWeek, setChosenWeek] = useState<number | null>(null);
+  const week = chosenWeek ?? suggestWeek(sessions, course.weekCount, clock.now());
+  function openSession(sessionId: string) {
+    setChosenWeek(null);
     navigation.navigate('AttendanceSession', { sessionId });
+  }
   const startSession = useStartSession(course, openSession);
   const createManualSession = useCreateManualSession(course.id, openSession);
 
@@ -46,7 +49,7 @@ export function StartCard({ course, sessions, hasRoster }: StartCardProps) {
           value={week}
           min={1}
           max={course.weekCount}
-          onChange={setWeek}
+          onChange={setChosenWeek}
         />
       </View>
       {!hasRoster && <Notice tone="surface" message={t('attendance.start.noRoster')} />}

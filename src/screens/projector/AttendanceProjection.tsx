@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CountdownRing } from '../../components/CountdownRing';
 import { Illustration } from '../../components/Illustration';
 import type { Admission } from '../../contract/classroom';
 import { useAttendanceProjection } from '../../hooks/queries/publicAttendance';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useRotatingCode } from '../../hooks/useRotatingCode';
 import { JoinPanel } from './JoinPanel';
@@ -36,6 +37,21 @@ function StatusPage({
   );
 }
 
+/** Its width is fixed, so that codes of different widths do not move the QR code sideways. */
+function CountdownRow({ clockOffsetMs }: { clockOffsetMs: number }) {
+  const { t } = useLocale();
+  const { width } = useWindowDimensions();
+  const style = useIsWideLayout() ? { width: 0.44 * width } : undefined;
+  return (
+    <View className="max-w-full flex-row items-center gap-4" style={style}>
+      <CountdownRing clockOffsetMs={clockOffsetMs} size={64} />
+      <ProjectorText color="muted" className="shrink">
+        {t('student.attendance.untilNextCode')}
+      </ProjectorText>
+    </View>
+  );
+}
+
 export function AttendanceProjection({ admission }: { admission: Admission }) {
   const { t } = useLocale();
   const query = useAttendanceProjection(admission);
@@ -61,12 +77,7 @@ export function AttendanceProjection({ admission }: { admission: Admission }) {
   return (
     <ProjectorPage>
       <JoinPanel {...code} title={admission.title} countText={countText}>
-        <View className="flex-row items-center gap-4">
-          <CountdownRing clockOffsetMs={view.clockOffsetMs} size={64} />
-          <ProjectorText color="muted" className="shrink">
-            {t('student.attendance.untilNextCode')}
-          </ProjectorText>
-        </View>
+        <CountdownRow clockOffsetMs={view.clockOffsetMs} />
       </JoinPanel>
     </ProjectorPage>
   );

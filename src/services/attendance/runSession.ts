@@ -1,7 +1,7 @@
 import { attendanceEndpoints, type AttendanceMonitor } from '../../contract/attendance';
 import { isRefusedWith } from '../../contract/errors';
 import { commonRefusals } from '../../contract/refusal';
-import type { AttendanceMark } from '../../domain/attendance/records';
+import { toQrMarks } from '../../domain/attendance/toQrMarks';
 import type { ClassroomServices } from '../classroom/classroomServices';
 import { loadRosterHashes } from '../classroom/loadRosterHashes';
 import type { Workspace } from '../workspace/createWorkspace';
@@ -26,15 +26,6 @@ export async function startSession(
   // The device's clock is used because startedAt is compared with each student's addedAt.
   const record = { id, courseId, week, startedAt: workspace.clock.now(), endedAt: null, marks: [] };
   await workspace.runTransaction(transaction => transaction.putRecord('attendanceSession', record));
-}
-
-export function toQrMarks(marks: AttendanceMonitor['marks']): AttendanceMark[] {
-  return marks.map(({ number, ...mark }) => ({
-    ...mark,
-    studentNumber: number,
-    status: 'present',
-    source: 'qr',
-  }));
 }
 
 /** Ends the workspace's session and stores its QR marks. An earlier copy is kept. */

@@ -8,34 +8,15 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PageScroll } from '../../../components/PageScroll';
 import { QueryView } from '../../../components/QueryView';
 import { useCourseAttendance } from '../../../hooks/queries/attendance';
-import { useExportFile } from '../../../hooks/useExportFile';
 import { useLocale } from '../../../hooks/useLocale';
+import { useRegisterExports } from '../../../hooks/useRegisterExports';
 import type { ScreenProps } from '../../../navigation/params';
 import type { CourseAttendance } from '../../../services/attendance/loadAttendance';
-import { buildRegisterReport } from '../../../services/documents/attendance/buildRegisterReport';
-import { buildRegisterTable } from '../../../services/documents/attendance/buildRegisterTable';
-import { buildReportPdf } from '../../../services/documents/report/buildReportPdf';
-import { encodeReportCsv } from '../../../services/documents/report/encodeReportCsv';
 import { RegisterList } from './RegisterList';
 
-function ExportMenu({ course, register }: CourseAttendance) {
+function ExportMenu(attendance: CourseAttendance) {
   const { t } = useLocale();
-  const exportFile = useExportFile();
-  const title = `${course.code} ${t('attendance.register.title')}`;
-  const exportPdf = () =>
-    exportFile({
-      title,
-      extension: 'pdf',
-      buildBytes: context =>
-        buildReportPdf(context, buildRegisterReport(course, register, context)),
-    });
-  const exportCsv = () =>
-    exportFile({
-      title,
-      extension: 'csv',
-      buildBytes: context =>
-        encodeReportCsv(buildRegisterTable(register, context), context.language),
-    });
+  const { exportPdf, exportCsv } = useRegisterExports(attendance);
   return (
     <MenuButton
       icon={Share}

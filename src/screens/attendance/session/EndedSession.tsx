@@ -21,15 +21,15 @@ export function EndedSession({ detail }: { detail: SessionDetail }) {
   const { session, roster } = detail;
   const turnout = computeTurnout(entries);
   const hasRoster = roster.length > 0;
-  const absentees = entries.filter(entry => entry.status === 'absent');
-  const unmarkedStudents = absentees.filter(entry => !entry.mark);
+  const isTakenByHand = session.endedAt === session.startedAt;
+  const unmarkedStudents = entries.filter(entry => entry.status === 'absent' && !entry.mark);
   const turnoutText = describeTurnout(turnout, hasRoster, t);
 
   return (
     <EntryList
       detail={detail}
       entries={entries}
-      initialFilter={hasRoster && session.endedAt !== session.startedAt ? 'absent' : 'all'}
+      initialFilter={hasRoster && !isTakenByHand ? 'absent' : 'all'}
     >
       <Card variant="feature" className="gap-3">
         <View>

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { type LayoutRectangle, useWindowDimensions, View } from 'react-native';
 import { computeTurnout } from '../../../domain/attendance/sessionEntries';
+import { toQrMarks } from '../../../domain/attendance/toQrMarks';
 import { useSessionMonitor } from '../../../hooks/queries/attendance';
 import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useLocale } from '../../../hooks/useLocale';
 import { describeTurnout } from '../../../i18n/describeAttendance';
 import type { SessionDetail } from '../../../services/attendance/loadAttendance';
-import { toQrMarks } from '../../../services/attendance/runSession';
 import { layout } from '../../../theme';
 import { RotatingQrCode, TypedCodeCard } from './CodePanels';
 import { EndDock } from './EndDock';
@@ -14,13 +14,14 @@ import { EntryList } from './EntryList';
 import { useSessionEntries } from './useSessionEntries';
 
 const MIN_LIST_WIDTH = 380;
+const MIN_SIDE_BY_SIDE_WIDTH = 600;
 const MAX_STACKED_QR_SIZE = 640;
 
 /** The QR code fills the height beside the list in landscape, and the width above it otherwise. */
 function useQrLayout() {
-  const window = useWindowDimensions();
-  const [area, setArea] = useState<Pick<LayoutRectangle, 'width' | 'height'>>(window);
-  const isSideBySide = window.width > window.height && window.width >= 1.6 * MIN_LIST_WIDTH;
+  const windowSize = useWindowDimensions();
+  const [area, setArea] = useState<Pick<LayoutRectangle, 'width' | 'height'>>(windowSize);
+  const isSideBySide = windowSize.width > Math.max(windowSize.height, MIN_SIDE_BY_SIDE_WIDTH);
   const margin = 2 * layout.gutter;
   const qrSize = isSideBySide
     ? Math.min(area.height, area.width - MIN_LIST_WIDTH) - margin
