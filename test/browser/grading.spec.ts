@@ -126,8 +126,12 @@ test('sheets are saved one after another without a tap, and doubts are queued', 
   await createClass(page);
   await createKeyOnlyExam(page, [KEYS.A]);
   await clickButton(page, 'Scan sheets');
-  await clickButton(page, 'Save and next');
-  await page.getByRole('switch', { name: /^Save without a tap/ }).click();
+  // The switch is hidden while a captured sheet waits, and the simulated camera captures by itself.
+  await expect(async () => {
+    const retake = page.getByRole('button', { name: 'Retake', disabled: false });
+    if (await retake.isVisible()) await retake.click({ timeout: 2000 });
+    await page.getByRole('switch', { name: /^Save without a tap/ }).check({ timeout: 2000 });
+  }).toPass();
   await expect(page.getByRole('heading', { name: /^[3-6] of 6 scanned/ })).toBeVisible({
     timeout: 60_000,
   });
