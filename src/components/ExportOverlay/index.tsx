@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useLocale } from '../../hooks/useLocale';
 import { AppText } from '../AppText';
@@ -13,6 +14,7 @@ export function ExportOverlay() {
   const { t } = useLocale();
   const { exportStore } = useAppServices();
   const { job, previewedPdf } = useStore(exportStore);
+  useAndroidBack(job?.cancel);
 
   if (previewedPdf) {
     return (

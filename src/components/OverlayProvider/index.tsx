@@ -18,6 +18,9 @@ interface OverlayRegistry {
 
 const OverlayContext = createContext<OverlayRegistry | null>(null);
 
+/** True for the overlays themselves, whose parent view always fills the screen. */
+export const IsOverlayContext = createContext(false);
+
 /** Renders the app-wide overlays while it is the most recently mounted outlet. */
 export function OverlayOutlet() {
   const outletId = useId();
@@ -26,7 +29,11 @@ export function OverlayOutlet() {
   useEffect(() => registerOutlet?.(outletId), [registerOutlet, outletId]);
   if (registry?.topOutletId !== outletId) return null;
   // An overlay's own modal must not become an outlet for the overlays.
-  return <OverlayContext value={null}>{registry.overlays}</OverlayContext>;
+  return (
+    <OverlayContext value={null}>
+      <IsOverlayContext value>{registry.overlays}</IsOverlayContext>
+    </OverlayContext>
+  );
 }
 
 /**

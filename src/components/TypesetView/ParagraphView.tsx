@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextStyle, View } from 'react-native';
+import { Platform, StyleSheet, Text, type TextStyle, View } from 'react-native';
 import { splitIntoWords } from '../../domain/richText/splitIntoWords';
 import type { TypesetInline, TypesetSpan } from '../../domain/richText/typesetText';
 import { fontFamilies, usePalette } from '../../theme';
@@ -29,6 +29,8 @@ function InlineView({ inline, fontSize, color }: TextAppearance & { inline: Type
   }
   const style: TextStyle = {
     fontFamily: chooseSpanFont(inline),
+    // Without this, iOS replaces an oblique face with the upright one of its family.
+    fontStyle: inline.isItalic && Platform.OS === 'ios' ? 'italic' : undefined,
     fontSize: inline.script ? fontSize * SCRIPT_SCALE : fontSize,
     lineHeight: fontSize * LINE_HEIGHT_EM,
     top: inline.script && SCRIPT_OFFSETS_EM[inline.script] * fontSize,

@@ -17,6 +17,8 @@ export function QrScanner({ onScan, onFailure }: QrScannerProps) {
       device={device}
       isActive={isAppActive}
       codeScanner={codeScanner}
+      // The default SurfaceView ignores the rounded corners and the opacity of its parents.
+      androidPreviewViewType="texture-view"
       enableZoomGesture
       onError={() => onFailure('unavailable')}
     />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { PageColumn } from '../../components/PageColumn';
 import type { QuestionBank } from '../../domain/bank/questionBank';
 import type { Question } from '../../domain/bank/records';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLocale } from '../../hooks/useLocale';
 import { CopyQuestionsDialog } from './CopyQuestionsDialog';
 import { ExportButton } from './ExportButton';
@@ -31,6 +33,7 @@ export function SelectionBar(props: SelectionBarProps) {
   const { confirmDeletion } = useQuestionActions();
   const [openDialog, setOpenDialog] = useState<'tag' | 'copy' | null>(null);
   const buttonProps = { variant: 'onDock', isDisabled: questions.length === 0 } as const;
+  useAndroidBack(useIsFocused() ? onFinish : undefined);
 
   return (
     <PageColumn className="pt-3">

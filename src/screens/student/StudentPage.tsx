@@ -5,6 +5,7 @@ import { Page } from '../../components/Page';
 import { PageColumn } from '../../components/PageColumn';
 import { PageScroll } from '../../components/PageScroll';
 import { TitleBar } from '../../components/TitleBar';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useBaseServices } from '../../hooks/useBaseServices';
 import { layout } from '../../theme';
 
@@ -47,6 +48,7 @@ export function StudentPage({
   const { KeyboardInsetView } = useBaseServices().platform;
   const { exit } = useStudentNavigation();
   const insets = useSafeAreaInsets();
+  useAndroidBack(onBack);
   return (
     <Page>
       <KeyboardInsetView>
