@@ -24,8 +24,8 @@ function buildStudentTable(
   return {
     kind: 'table',
     columns: [
-      { header: t('attendance.export.number'), weight: 4.5 },
-      { header: t('attendance.export.name'), weight: 6 },
+      { header: t('attendance.export.number'), weight: 5.2 },
+      { header: t('attendance.export.name'), weight: 5.6 },
       ...columns,
       { header: t('attendance.status.present'), weight: 2.4, align: 'right' },
       { header: t('attendance.export.rate'), weight: 2.5, align: 'right' },
