@@ -43,7 +43,7 @@ test('flow: production build', async ({ page }) => {
   const address = await signInByMail(page);
   const fillSheet = await printClassExam(page);
   await showToCamera(fillSheet(0));
-  await openScanner(page, { isRelease: true });
+  await openScanner(page);
   await clickButton(page, 'Save and next');
 
   await expect(getResultRow(page, 'Mira Tolland')).toContainText('10/10');

@@ -66,8 +66,8 @@ export async function printAnswerSheet(
   };
 }
 
-/** From the Exam screen. The development app starts with a simulated camera; a release has none. */
-export async function openScanner(page: Page, { isRelease = false } = {}): Promise<void> {
+/** From the Exam screen, with the browser's camera in place of the development app's simulated one. */
+export async function openScanner(page: Page): Promise<void> {
+  await page.evaluate(() => localStorage.setItem('devCamera', 'real'));
   await clickButton(page, 'Scan sheets');
-  if (!isRelease) await clickButton(page, 'Use the real camera');
 }
