@@ -1,13 +1,15 @@
 import { ConnectionError } from '../../../src/contract/errors';
+import { syncEndpoints } from '../../../src/contract/sync';
 import { createSeededRandom, type RandomSource } from '../../../src/domain/common/random';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/common/time';
 import { listMissingFiles } from '../../../src/services/workspace/fileContents';
 import type { Fault } from '../createMemoryBackend';
 import { createDirectServer, type DirectServer } from './createDirectServer';
-import { createLinkedDevice, openSyncDevice, syncAll, type SyncDevice } from './createSyncDevice';
+import { createLinkedDevice, openSyncDevice, type SyncDevice } from './createSyncDevice';
 import { pickItem, SETUP_ACTIONS, USER_ACTIONS } from './userActions';
 
 const STEP_COUNT = 40;
+const MAX_FINAL_PASSES = 4;
 const USER_ACTION_RATIO = 0.6;
 /** One is drawn for each request. */
 const FAULTS: (Fault | null)[] = [
@@ -93,6 +95,15 @@ async function runSteps(devices: Device[], random: RandomSource): Promise<string
   return [...expectedEditIds];
 }
 
+/** Merging can add log entries, so passes repeat until one uploads nothing. False if none does. */
+async function syncUntilIdle(devices: Device[], server: DirectServer): Promise<boolean> {
+  for (let passIndex = 0; passIndex < MAX_FINAL_PASSES; passIndex++) {
+    for (const { client } of devices) await client.runRound();
+    if (server.takeInputs(syncEndpoints.pushBlobs).length === 0) return true;
+  }
+  return false;
+}
+
 async function simulateHistory(random: RandomSource) {
   const server = createDirectServer();
   const addDevice = async () => ({ ...(await createLinkedDevice(server)), server });
@@ -101,7 +112,7 @@ async function simulateHistory(random: RandomSource) {
   for (const { replica, client } of devices) {
     if (!(await replica.readState('syncLink'))) await client.linkWithKnownCode();
   }
-  await syncAll(devices);
+  const isIdle = await syncUntilIdle(devices, server);
 
   const [device] = devices;
   const keptIds = [...(await listCurrentEditIds(device)), ...(await listLoggedEditIds(device))];
@@ -110,7 +121,7 @@ async function simulateHistory(random: RandomSource) {
   const outcome = {
     conflictCount: (await device.listConflicts()).length,
     lostEditCount: expectedEditIds.filter(isLost).length,
-    hasDiverged: new Set(await Promise.all(devices.map(dumpDevice))).size > 1,
+    hasDiverged: !isIdle || new Set(await Promise.all(devices.map(dumpDevice))).size > 1,
   };
   await Promise.all(devices.map(({ workspace }) => workspace.close()));
   return outcome;

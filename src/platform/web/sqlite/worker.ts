@@ -10,6 +10,8 @@ interface CipherApi {
 
 /** A database needs a pool slot for itself and one for its journal. */
 const SLOTS_PER_DATABASE = 2;
+/** Each page is one call to the file system, which costs more than encrypting it. */
+const PAGE_SIZE_BYTES = 16_384;
 
 async function openFilePool() {
   const [sqlite] = await Promise.all([initializeSqlite(), waitForFileHandles()]);
@@ -44,6 +46,7 @@ const workerApi = {
     database.exec(`
       PRAGMA cipher = 'sqlcipher';
       PRAGMA legacy = 4;
+      PRAGMA legacy_page_size = ${PAGE_SIZE_BYTES};
       PRAGMA key = "x'${keyHex}'";
       PRAGMA temp_store = MEMORY;
     `);
