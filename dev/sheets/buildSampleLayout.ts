@@ -7,6 +7,7 @@ import type { SheetLayout } from '../../src/domain/sheet/layout';
 export const SAMPLE_HEADING = {
   course: { code: 'MAT101', name: 'Calculus I' },
   exam: { name: 'Midterm', date: '2027-03-15' },
+  generation: { id: 'sample', sequenceNumber: 1 },
 };
 
 interface SampleLayoutOptions {

@@ -1,13 +1,25 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '../domain/common/language';
 import { type Points, toDecimal } from '../domain/common/points';
-import type { ExamItem } from '../domain/exam/records';
+import { getVersionCode } from '../domain/exam/examState';
+import type { ExamGeneration, ExamItem } from '../domain/exam/records';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
 import { formatBubbles, listKeyBubbles } from './formatAnswers';
 import { formatPoints } from './formatNumbers';
 
 export function describePoints(points: Points, t: TFunction, language: Language): string {
   return t('exams.points', { count: toDecimal(points), points: formatPoints(points, language) });
+}
+
+/** The mark by which a paper, its answer sheets and its key are matched. */
+export function describeVersion(
+  generation: Pick<ExamGeneration, 'id' | 'sequenceNumber'>,
+  t: TFunction,
+): string {
+  return t('exams.versionWithCode', {
+    number: generation.sequenceNumber,
+    code: getVersionCode(generation),
+  });
 }
 
 export function listOptionMarkups(item: ExamItem, t: TFunction): string[] {

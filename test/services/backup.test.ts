@@ -68,6 +68,16 @@ test('a restore brings a deleted course back on every synced device', async () =
   expect(await laptop.workspace.readFile('picture')).toEqual(PICTURE);
 });
 
+test('a restored course has the generation that was replaced before its deletion', async () => {
+  const { device, backup } = await createBackedUpDevice();
+  await device.workspace.runTransaction(transaction => {
+    transaction.deleteRecord('examGeneration', 'generation-1');
+    transaction.deleteCourse(COURSE_ID);
+  });
+  await restoreBackupBytes(device, backup);
+  expect(await device.workspace.countRecords('examGeneration')).toBe(1);
+});
+
 test('a question deleted since the backup comes back only through the log', async () => {
   const { device, backup } = await createBackedUpDevice();
   await device.workspace.runTransaction(transaction => transaction.deleteRecord('question', 'q1'));

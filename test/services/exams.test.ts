@@ -9,8 +9,9 @@ import { markGenerationExported } from '../../src/services/exams/generations';
 import { saveKeyOnlyExam } from '../../src/services/exams/saveKeyOnlyExam';
 import { loadGradedExam } from '../../src/services/grading/loadGradedExam';
 import type { Workspace } from '../../src/services/workspace/createWorkspace';
+import { buildMarkedResult } from '../support/buildGradingInput';
 import { buildValidKeyOnlyContent } from '../support/buildKeyOnlyValues';
-import { buildBubbleAnswers, buildCourse, buildQuestion, COURSE_ID } from '../support/buildRecords';
+import { buildCourse, buildQuestion, COURSE_ID } from '../support/buildRecords';
 import { createDocumentContext } from '../support/createDocumentContext';
 import { createTestWorkspace } from '../support/createTestWorkspace';
 import { extractPdfText } from '../support/renderPdf';
@@ -43,19 +44,9 @@ function markExported(workspace: Workspace, { id }: ExamGeneration) {
   );
 }
 
-function saveResult(workspace: Workspace, { id, examId }: ExamGeneration, marks: string) {
+function saveResult(workspace: Workspace, generation: ExamGeneration, marks: string) {
   return workspace.runTransaction(transaction =>
-    transaction.putRecord('sheetResult', {
-      id: 'result',
-      courseId: COURSE_ID,
-      examId,
-      generationId: id,
-      studentNumber: '1',
-      booklet: 'A',
-      identityNeedsReview: false,
-      answers: buildBubbleAnswers([...marks]),
-      createdAt: 0,
-    }),
+    transaction.putRecord('sheetResult', buildMarkedResult(generation, '1', [...marks])),
   );
 }
 
@@ -150,6 +141,30 @@ describe('a key-only exam', () => {
     await saveResult(workspace, first, 'ABD');
     await saveKey(workspace, 'ABD', examId);
     expect((await loadExam()).gradedResults[0].score.points).toBe(300);
+  });
+
+  test('a letter corrected after a change of points regrades the earlier sheets', async () => {
+    const { workspace, examId, loadExam, first } = await setUpKeyOnlyExam();
+    await saveResult(workspace, first, 'ABD');
+    const items = first.items.map(item => ({ ...item, points: 500 }));
+    await reviseExam(workspace, { examId, items }, random);
+    await saveKey(workspace, 'ABD', examId);
+    expect((await loadExam()).gradedResults[0].score.points).toBe(300);
+  });
+
+  test('another paper shares no item with the first, although some letters agree', async () => {
+    const { workspace, examId, loadExam, first } = await setUpKeyOnlyExam();
+    await markExported(workspace, first);
+    await saveKey(workspace, 'ADDB', examId);
+    expect((await loadExam()).current.items[0].id).not.toBe(first.items[0].id);
+  });
+
+  test('a corrected item keeps its id when a question is appended', async () => {
+    const { workspace, examId, loadExam, first } = await setUpKeyOnlyExam();
+    await markExported(workspace, first);
+    await saveKey(workspace, 'ABD', examId);
+    await saveKey(workspace, 'ABDA', examId);
+    expect((await loadExam()).current.items[2].id).toBe(first.items[2].id);
   });
 
   test('a question added after grading leaves the sheets on their own key', async () => {

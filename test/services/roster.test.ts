@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createManualSession } from '../../src/services/attendance/editAttendance';
 import { loadAttendanceRates } from '../../src/services/attendance/loadAttendanceRates';
 import { loadGradedExam } from '../../src/services/grading/loadGradedExam';
 import { correctStudent } from '../../src/services/roster/correctStudent';
@@ -11,6 +12,7 @@ import {
 import type { Workspace } from '../../src/services/workspace/createWorkspace';
 import { COURSE_ID, EXAM_ID } from '../support/buildRecords';
 import { createAssessedCourse } from '../support/createAssessedCourse';
+import { createTestWorkspace } from '../support/createTestWorkspace';
 
 const CORRECTED_ENTRY = { number: '90009', name: 'Mira Tolland' };
 
@@ -42,6 +44,18 @@ test('a removed student can be added again', async () => {
   await removeStudent(workspace, students[0]);
   await addStudent(workspace, COURSE_ID, students[0]);
   expect(await loadRosterNumbers(workspace)).toEqual(['90001', '90002', '90003']);
+});
+
+test('a session held while a student was off the roster does not count against them', async () => {
+  const { workspace, clock } = await createTestWorkspace();
+  await importRoster(workspace, COURSE_ID, [CORRECTED_ENTRY]);
+  await importRoster(workspace, COURSE_ID, []);
+  clock.advanceBy(1000);
+  await createManualSession(workspace, { courseId: COURSE_ID, week: 1 });
+  clock.advanceBy(1000);
+  await addStudent(workspace, COURSE_ID, CORRECTED_ENTRY);
+  const rates = await loadAttendanceRates(workspace, COURSE_ID);
+  expect(rates.get(CORRECTED_ENTRY.number)?.sessionCount).toBe(0);
 });
 
 test('a corrected number takes its results along', async () => {

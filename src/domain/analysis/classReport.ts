@@ -4,6 +4,7 @@ import { indexBy, sumBy } from '../common/collections';
 import { sortByText } from '../common/text';
 import type { Course, Student } from '../course/records';
 import { getNormalizedNumber, type GradedExam } from '../grading/gradeExam';
+import { hasClearNumber } from '../grading/joinResults';
 import type { LearningOutcome } from '../outcomes/records';
 import { buildHistogram, computeMean, type HistogramBin } from './descriptiveStatistics';
 import { resolveExamWeights, type WeightedExam } from './examWeights';
@@ -29,7 +30,7 @@ export interface ClassReport {
   weights: WeightedExam[];
   /** The exams that have results. */
   exams: ClassExam[];
-  /** The roster, and anyone else with a complete result, ordered by number. */
+  /** The roster, and anyone else with a result, ordered by number. */
   students: StudentProgress[];
   /** The students who have a concern, the lowest overall score first. */
   fallingBehind: StudentProgress[];
@@ -51,7 +52,9 @@ function listClassExams(gradedExams: GradedExam[], weights: WeightedExam[]): Cla
 
 function listIdentities(roster: Student[], exams: ClassExam[]): StudentIdentity[] {
   const identities = [
-    ...exams.flatMap(exam => exam.ranking.ranked),
+    ...exams
+      .flatMap(({ ranking }) => [...ranking.ranked, ...ranking.unranked])
+      .filter(standing => 'result' in standing && hasClearNumber(standing.result)),
     ...roster.map(student => ({ studentNumber: student.number, student })),
   ];
   const distinctIdentities = [...indexBy(identities, getNormalizedNumber).values()];

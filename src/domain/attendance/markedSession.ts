@@ -4,10 +4,10 @@ import { indexByStudentNumber } from '../course/roster';
 import { normalizeStudentNumber } from '../course/studentNumber';
 import type { AttendanceMark, AttendanceSession, AttendanceStatus, ManualMark } from './records';
 
-/** `notEnrolled` is a session without a mark that began before the student was on the roster. */
+/** `notEnrolled` is a session without a mark that began while the student was off the roster. */
 export type RegisterStatus = AttendanceStatus | 'notEnrolled';
 
-export type Attendee = Pick<Student, 'number' | 'name' | 'addedAt'>;
+export type Attendee = Pick<Student, 'number' | 'name' | 'addedAt' | 'rosterGaps'>;
 
 export interface MarkedSession {
   session: AttendanceSession;
@@ -30,6 +30,13 @@ export function applyManualMarks(
     });
 }
 
+function wasOffRoster({ addedAt, rosterGaps = [] }: Attendee, timestamp: number): boolean {
+  return (
+    timestamp < addedAt ||
+    rosterGaps.some(({ leftAt, returnedAt }) => leftAt < timestamp && timestamp < returnedAt)
+  );
+}
+
 /** Returns the status of `attendee` in each of `sessions`. */
 export function listStatuses(
   sessions: readonly MarkedSession[],
@@ -39,7 +46,7 @@ export function listStatuses(
   return sessions.map(
     ({ session, marksByNumber }) =>
       marksByNumber.get(number)?.status ??
-      (session.startedAt < attendee.addedAt ? 'notEnrolled' : 'absent'),
+      (wasOffRoster(attendee, session.startedAt) ? 'notEnrolled' : 'absent'),
   );
 }
 

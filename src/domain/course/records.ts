@@ -15,6 +15,8 @@ export interface Student extends CourseRecord {
   addedAt: number;
   /** A student who leaves the roster is kept, so that earlier results still have a name. */
   leftAt: number | null;
+  /** Periods off the roster, during which the student could not mark attendance. */
+  rosterGaps?: { leftAt: number; returnedAt: number }[];
 }
 
 export interface CourseRecords {

@@ -2,7 +2,7 @@ import type { ExamGeneration } from '../exam/records';
 import type { PageInterpretation } from '../sheet/interpretReading';
 import type { AnswerKey } from './answerKey';
 import { createBlankResult } from './createBlankResult';
-import { withReadingDoubts } from './doubts';
+import { areBubblesUntouched, withReadingDoubts } from './doubts';
 import type { ReadingDoubt, ScannedPage, SheetResult } from './records';
 import { isBookletUnlikely } from './suggestBooklet';
 
@@ -23,11 +23,7 @@ function listReadingDoubts(
   // An unknown number is not stored as a doubt, because adding the student to the roster ends it.
   if (numberDoubt !== null && numberDoubt !== 'unknown') doubts.push('unclearNumber');
 
-  const bubbleAnswers = answers.filter(answer => answer.kind === 'bubbles');
-  const isUntouched = bubbleAnswers.every(
-    answer => answer.markedIndexes.length === 0 && !answer.needsReview,
-  );
-  if (bubbleAnswers.length > 0 && isUntouched) doubts.push('noAnswers');
+  if (areBubblesUntouched(answers)) doubts.push('noAnswers');
 
   if (booklet === null || bookletDoubt !== null) doubts.push('unclearBooklet');
   else if (isBookletUnlikely(answers, booklet, answerKey)) doubts.push('unlikelyBooklet');

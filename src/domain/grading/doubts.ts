@@ -1,10 +1,11 @@
 import type { GradedResult, IdentityDoubt } from './gradeExam';
-import type { ReadingDoubt, SheetResult } from './records';
+import type { ReadingDoubt, SheetAnswer, SheetResult } from './records';
 
 const BOOKLET_DOUBTS = ['unclearBooklet', 'mixedBooklets', 'unlikelyBooklet'] as const;
 const NUMBER_DOUBTS = [
   'unclearNumber',
   'numberClash',
+  'sharedSheet',
   'unknownNumber',
   'markedAbsent',
   'noAnswers',
@@ -27,6 +28,15 @@ export function withReadingDoubts(
   doubts: readonly ReadingDoubt[],
 ): SheetResult {
   return { ...result, readingDoubts: [...new Set(doubts)], identityNeedsReview: doubts.length > 0 };
+}
+
+/** True when `answers` hold bubbles, and none of them has a trace of a mark. */
+export function areBubblesUntouched(answers: readonly SheetAnswer[]): boolean {
+  const bubbleAnswers = answers.filter(answer => answer.kind === 'bubbles');
+  return (
+    bubbleAnswers.length > 0 &&
+    bubbleAnswers.every(answer => answer.markedIndexes.length === 0 && !answer.needsReview)
+  );
 }
 
 export function needsReview({ score }: GradedResult): boolean {

@@ -9,6 +9,7 @@ import type {
   GradingPolicy,
   KeyCorrection,
   ReadingDoubt,
+  ScannedPage,
   SheetResult,
 } from './records';
 import { type Score, scoreResult } from './scoreResult';
@@ -25,8 +26,14 @@ export interface ExamGradingInput {
   students: Student[];
 }
 
-/** The last three are derived, so they follow the roster and the other results as those change. */
-export type IdentityDoubt = ReadingDoubt | 'numberClash' | 'unknownNumber' | 'markedAbsent';
+/** All but the first are derived, so they follow the roster and the other results as those change. */
+export type IdentityDoubt =
+  | ReadingDoubt
+  | 'numberClash'
+  /** A sync or a restore has left one scanned page in the results of two students. */
+  | 'sharedSheet'
+  | 'unknownNumber'
+  | 'markedAbsent';
 
 export interface GradedResult {
   result: SheetResult;
@@ -54,6 +61,11 @@ export function gradeExam(input: ExamGradingInput): GradedExam {
   const roster = selectRoster(input.students);
   const studentsByNumber = indexByStudentNumber(input.students);
   const resultsByNumber = groupBy(input.results, getNormalizedNumber);
+  const pagesByFileId = groupBy(
+    input.results.flatMap(result => result.pages),
+    page => page.fileId,
+  );
+  const isShared = ({ fileId }: ScannedPage) => pagesByFileId.get(fileId)?.length !== 1;
   const absentNumbers = new Set(input.absences.map(getNormalizedNumber));
   const answerKeysByGenerationId = new Map(
     input.generations.map(generation => [
@@ -66,6 +78,7 @@ export function gradeExam(input: ExamGradingInput): GradedExam {
     const number = getNormalizedNumber(result);
     // Either sheet of a clash may be the one with the slip, so neither counts.
     if (number !== '' && resultsByNumber.get(number)?.length !== 1) return 'numberClash';
+    if (result.pages.some(isShared)) return 'sharedSheet';
     if (!result.isNumberUnconfirmed) return null;
     if (roster.length > 0 && !wasEnrolledAt(student, result.createdAt)) return 'unknownNumber';
     return absentNumbers.has(number) ? 'markedAbsent' : null;

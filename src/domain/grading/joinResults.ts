@@ -1,6 +1,6 @@
-import { withReadingDoubts } from './doubts';
+import { areBubblesUntouched, withReadingDoubts } from './doubts';
 import { getNormalizedNumber } from './gradeExam';
-import type { ReadingDoubt, SheetAnswer, SheetResult } from './records';
+import type { ReadingDoubt, ScannedPage, SheetAnswer, SheetResult } from './records';
 
 const MISSING_ANSWER: SheetAnswer = { kind: 'missing' };
 
@@ -11,6 +11,10 @@ export function getExamStudentId(record: { examId: string; studentNumber: string
 
 export function hasClearNumber(result: SheetResult): boolean {
   return !result.readingDoubts.includes('unclearNumber');
+}
+
+export function seemsUnused(result: SheetResult): boolean {
+  return result.readingDoubts.includes('noAnswers');
 }
 
 /** True when the two hold different pages of one generation's sheet. */
@@ -27,11 +31,14 @@ function overlayPages(base: SheetResult, added: SheetResult): SheetResult {
   const keptPages = base.pages.filter(
     page => !added.pages.some(({ pageIndex }) => pageIndex === page.pageIndex),
   );
+  const answers = added.answers.map((answer, index) =>
+    answer.kind === 'missing' ? base.answers[index] : answer,
+  );
   const bookletSources = [base, added].filter(result => result.booklet !== null);
-  const hasAnswers = [base, added].some(result => !result.readingDoubts.includes('noAnswers'));
   const doubts: ReadingDoubt[] = bookletSources
     .flatMap(result => result.readingDoubts)
-    .filter(doubt => doubt !== 'noAnswers' || !hasAnswers);
+    .filter(doubt => doubt !== 'noAnswers');
+  if ([base, added].some(seemsUnused) && areBubblesUntouched(answers)) doubts.push('noAnswers');
   if (bookletSources.length === 0) doubts.push('unclearBooklet');
   if (bookletSources.length === 2 && base.booklet !== added.booklet) doubts.push('mixedBooklets');
   return withReadingDoubts(
@@ -39,9 +46,7 @@ function overlayPages(base: SheetResult, added: SheetResult): SheetResult {
       ...base,
       booklet: base.booklet ?? added.booklet,
       isNumberUnconfirmed: base.isNumberUnconfirmed && added.isNumberUnconfirmed,
-      answers: added.answers.map((answer, index) =>
-        answer.kind === 'missing' ? base.answers[index] : answer,
-      ),
+      answers,
       pages: [...keptPages, ...added.pages].sort(
         (first, second) => first.pageIndex - second.pageIndex,
       ),
@@ -103,34 +108,31 @@ export function replaceResult(earlier: SheetResult, rescan: SheetResult, now: nu
   };
 }
 
+/** Returns `result` with only the pages that `isKept` accepts, and their answers. */
+export function filterPages(
+  result: SheetResult,
+  isKept: (page: ScannedPage) => boolean,
+): SheetResult {
+  const pages = result.pages.filter(isKept);
+  const keptIndexes = new Set(pages.flatMap(page => page.answerIndexes));
+  const answers = result.answers.map((answer, index) =>
+    keptIndexes.has(index) ? answer : MISSING_ANSWER,
+  );
+  return { ...result, pages, answers };
+}
+
 /** Moves a page that belongs to another student into a result of its own, which has no number. */
 export function detachPage(
   result: SheetResult,
   pageIndex: number,
   detachedId: string,
 ): { remaining: SheetResult; detached: SheetResult } {
-  const detachedPages = result.pages.filter(page => page.pageIndex === pageIndex);
-  const detachedIndexes = new Set(detachedPages.flatMap(page => page.answerIndexes));
-  const selectAnswers = (isDetached: boolean) =>
-    result.answers.map((answer, index) =>
-      detachedIndexes.has(index) === isDetached ? answer : MISSING_ANSWER,
-    );
+  const detached = filterPages(result, page => page.pageIndex === pageIndex);
   return {
-    remaining: {
-      ...result,
-      answers: selectAnswers(false),
-      pages: result.pages.filter(page => page.pageIndex !== pageIndex),
-    },
-    detached: withReadingDoubts(
-      {
-        ...result,
-        id: detachedId,
-        studentNumber: '',
-        answers: selectAnswers(true),
-        pages: detachedPages,
-        history: [],
-      },
-      [...result.readingDoubts, 'unclearNumber'],
-    ),
+    remaining: filterPages(result, page => page.pageIndex !== pageIndex),
+    detached: withReadingDoubts({ ...detached, id: detachedId, studentNumber: '', history: [] }, [
+      ...result.readingDoubts,
+      'unclearNumber',
+    ]),
   };
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../common/collections';
 import { areAnswersEqual } from './editResult';
 import { getNormalizedNumber } from './gradeExam';
-import { hasClearNumber } from './joinResults';
+import { hasClearNumber, seemsUnused } from './joinResults';
 import type { SheetAnswer, SheetResult } from './records';
 
 /** With fewer marks than this, two students' sheets agree by chance too often. */
@@ -39,7 +39,10 @@ export function createDuplicateDetector(scannedResults: readonly SheetResult[]) 
     const [{ checksum }] = scan.pages;
     if (checksums.has(checksum)) return true;
     checksums.add(checksum);
-    return isNamedSheet(scan) && namedResults.some(earlier => isRepeatOf(scan, earlier));
+    // A sheet that was scanned unused may since have been written on, at a later sitting.
+    const isSameSheet = (earlier: SheetResult) =>
+      isRepeatOf(scan, earlier) && (!seemsUnused(earlier) || seemsUnused(scan));
+    return isNamedSheet(scan) && namedResults.some(isSameSheet);
   };
 }
 

@@ -8,6 +8,8 @@ export interface WrittenAnswer {
   gradedResult: GradedResult;
   answerIndex: number;
   awardedPoints: Points | null;
+  /** Those of the result's own generation, which may differ from the others'. */
+  maxPoints: Points;
 }
 
 export interface WrittenQuestion {
@@ -23,7 +25,8 @@ export function listWrittenQuestions({
   gradedResults,
 }: GradedExam): WrittenQuestion[] {
   const questionsByItemId = new Map<string, WrittenQuestion>();
-  for (const item of generations.flatMap(generation => generation.items)) {
+  const usedIds = new Set(gradedResults.map(({ result }) => result.generationId));
+  for (const item of generations.flatMap(({ id, items }) => (usedIds.has(id) ? items : []))) {
     questionsByItemId.set(item.id, { item, answers: [], unmarkedCount: 0 });
   }
   const sortedResults = sortByText(
@@ -36,8 +39,10 @@ export function listWrittenQuestions({
       if (answer.kind !== 'written' || entry.isVoided || entry.isCreditedToAll) return;
       const question = questionsByItemId.get(entry.item.id);
       if (!question) return;
-      question.answers.push({ gradedResult, answerIndex, awardedPoints: answer.awardedPoints });
-      if (answer.awardedPoints === null) question.unmarkedCount++;
+      const { awardedPoints } = answer;
+      const maxPoints = entry.item.points;
+      question.answers.push({ gradedResult, answerIndex, awardedPoints, maxPoints });
+      if (awardedPoints === null) question.unmarkedCount++;
     });
   }
   return [...questionsByItemId.values()].filter(question => question.answers.length > 0);

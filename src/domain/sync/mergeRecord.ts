@@ -1,3 +1,4 @@
+import type { LiveActivity } from '../live/records';
 import type { RecordKind } from '../workspace/recordKinds';
 import { buildConflict, isParentKind, type RecordVersion } from './records';
 import { includesVersion, mergeVersions } from './versionVector';
@@ -6,6 +7,7 @@ import { includesVersion, mergeVersions } from './versionVector';
 const UNLOGGED_KINDS: readonly RecordKind[] = ['file', 'scanUsage', 'syncConflict'];
 /** Two devices that do the same thing write different values for these. */
 const INCIDENTAL_FIELDS = ['addedAt', 'createdAt', 'exportedAt'];
+const ACTIVITY_STAGES: LiveActivity['state'][] = ['draft', 'running', 'ended'];
 
 export interface MergeOutcome {
   record: RecordVersion;
@@ -16,6 +18,8 @@ export type MergeFunction = (
   local: RecordVersion,
   incoming: RecordVersion,
   replicaId: string,
+  /** True when the record's course or exam is deleted on this device. */
+  isParentDeleted?: boolean,
 ) => MergeOutcome;
 
 const isLive = (record: RecordVersion) => record.state === 'live';
@@ -46,9 +50,22 @@ function getPrecedence(record: RecordVersion): number {
   return isPrinted(record) || (record.kind === 'file' && isLive(record)) ? 1 : 0;
 }
 
+/** How far a live activity or an attendance session has run. It is 0 for any other record. */
+function getStage({ kind, body }: RecordVersion): number {
+  if (body === null) return 0;
+  if (kind === 'liveActivity') return ACTIVITY_STAGES.indexOf(JSON.parse(body).state);
+  return kind === 'attendanceSession' ? Number(JSON.parse(body).endedAt !== null) : 0;
+}
+
+/** An earlier stage lacks the students' marks, or the questions that they answered. */
+export function compareStages(first: RecordVersion, second: RecordVersion): number {
+  return isLive(first) && isLive(second) ? getStage(first) - getStage(second) : 0;
+}
+
 function compareCandidates(first: RecordVersion, second: RecordVersion): number {
   return (
     getPrecedence(first) - getPrecedence(second) ||
+    compareStages(first, second) ||
     first.updatedAt - second.updatedAt ||
     ((first.body ?? '') < (second.body ?? '') ? -1 : 1)
   );
@@ -86,14 +103,14 @@ export const mergeSyncedRecord: MergeFunction = (local, incoming, replicaId) => 
 };
 
 /**
- * Merges a live version from a backup. A course or exam that was deleted since comes back. A record
+ * Merges a version from a backup. A course or exam that was deleted since comes back whole. A record
  * that was deleted by itself goes to the log: it may be a result that was moved to another student.
  */
-export const mergeBackedUpRecord: MergeFunction = (local, incoming, replicaId) => {
-  if (isLive(local) || includesVersion(incoming.version, local.version)) {
+export const mergeBackedUpRecord: MergeFunction = (local, incoming, replicaId, isParentDeleted) => {
+  if (isLive(local) || !isLive(incoming) || includesVersion(incoming.version, local.version)) {
     return mergeSyncedRecord(local, incoming, replicaId);
   }
-  if (local.state === 'cascadeDeleted' || isPrinted(incoming)) {
+  if (local.state === 'cascadeDeleted' || isParentDeleted || isPrinted(incoming)) {
     return { record: supersede(incoming, local, replicaId) };
   }
   const record = { ...local, body: incoming.body };

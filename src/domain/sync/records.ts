@@ -49,3 +49,15 @@ export function buildConflict(discarded: RecordVersion, cause: ConflictCause) {
 export function isParentKind(kind: RecordKind): boolean {
   return kind === 'course' || kind === 'exam';
 }
+
+export function listParentKeys({ courseId, examId }: RecordVersion): RecordKey[] {
+  const keys: RecordKey[] = [];
+  if (courseId !== null) keys.push({ kind: 'course', id: courseId });
+  if (examId !== null) keys.push({ kind: 'exam', id: examId });
+  return keys;
+}
+
+/** The content of a deleted record never leaves the device. */
+export function omitDeletedBody(record: RecordVersion): RecordVersion {
+  return record.state === 'live' ? record : { ...record, body: null };
+}

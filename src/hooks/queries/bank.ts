@@ -16,6 +16,7 @@ import { typesetMarkup } from '../../services/richText/typesetMarkup';
 import { useAppServices } from '../useAppServices';
 import { useFeedback } from '../useFeedback';
 import { useLocale } from '../useLocale';
+import { useOverwriteConfirmation } from '../useOverwriteConfirmation';
 import { useWorkspaceAction } from './useWorkspaceAction';
 import { useWorkspaceQuery } from './useWorkspaceQuery';
 
@@ -47,17 +48,16 @@ export function useAssertQuestionCapacity() {
 
 interface QuestionSave {
   courseId: string;
-  /** Undefined for a new question. */
-  existing: Question | undefined;
   draft: QuestionDraft;
   pictures: UnsavedPictures;
 }
 
-/** Asks before saving a broken formula, and resolves false if the author goes back to mend it. */
-export function useSaveQuestion() {
+/** Replaces `existing`, or adds a question. Resolves false if the author backs out at a warning. */
+export function useSaveQuestion(existing: Question | undefined) {
   const { t } = useLocale();
   const { loadFont } = useAppServices().platform;
   const { requestConfirmation } = useFeedback();
+  const confirmOverwrite = useOverwriteConfirmation(existing ? [existing] : []);
 
   async function confirmFormulas({ stem, options }: QuestionDraft): Promise<boolean> {
     const texts = await Promise.all(
@@ -72,15 +72,14 @@ export function useSaveQuestion() {
     });
   }
 
-  return useWorkspaceAction(
-    async (workspace, { courseId, existing, draft, pictures }: QuestionSave) => {
-      // A browser that is offline may be unable to load MathJax, which must not block saving.
-      if (!(await confirmFormulas(draft).catch(() => true))) return false;
-      if (existing) await updateQuestion(workspace, { ...existing, ...draft }, pictures);
-      else await addQuestions(workspace, { courseId, drafts: [draft], pictures });
-      return true;
-    },
-  );
+  return useWorkspaceAction(async (workspace, { courseId, draft, pictures }: QuestionSave) => {
+    if (!(await confirmOverwrite())) return false;
+    // A browser that is offline may be unable to load MathJax, which must not block saving.
+    if (!(await confirmFormulas(draft).catch(() => true))) return false;
+    if (existing) await updateQuestion(workspace, { ...existing, ...draft }, pictures);
+    else await addQuestions(workspace, { courseId, drafts: [draft], pictures });
+    return true;
+  });
 }
 
 export function usePickPicture() {

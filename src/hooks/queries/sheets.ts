@@ -26,9 +26,11 @@ export function useExportSheets(exam: Exam, generation: ExamGeneration) {
   const { t } = useLocale();
   const { workspace } = useAccountServices();
   const exportFile = useExportFile();
+  const { sequenceNumber } = generation;
+  const version = sequenceNumber > 1 ? t('exams.version', { number: sequenceNumber }) : '';
   return (options: SheetExportOptions) =>
     exportFile({
-      title: t(`sheet.fileTitle.${options.kind}`, { exam: exam.name }),
+      title: t(`sheet.fileTitle.${options.kind}`, { exam: `${exam.name} ${version}`.trim() }),
       extension: 'pdf',
       buildBytes: context => exportSheetPdf(workspace, generation, context, options),
     });

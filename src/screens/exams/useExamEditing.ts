@@ -1,6 +1,7 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLocale } from '../../hooks/useLocale';
+import { useOverwriteConfirmation } from '../../hooks/useOverwriteConfirmation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { EditableExam } from '../../services/exams/loadEditableExam';
 
@@ -10,8 +11,13 @@ export function useExamEditing(existing: EditableExam | undefined, hasUnsavedCha
   const navigation = useAppNavigation();
   const { requestConfirmation } = useFeedback();
   const { allowLeaving } = useUnsavedChangesGuard(hasUnsavedChanges);
+  const confirmOverwrite = useOverwriteConfirmation(
+    existing ? [existing.exam, ...existing.corrections] : [],
+  );
 
   return {
+    confirmOverwrite,
+
     /** Resolves true at once unless the current generation has been printed or graded. */
     async confirmNewVersion(): Promise<boolean> {
       if (!existing?.isFrozen) return true;

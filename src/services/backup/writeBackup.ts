@@ -1,3 +1,4 @@
+import { omitDeletedBody } from '../../domain/sync/records';
 import type { AppPlatform } from '../../platform/types';
 import type { OutputFile } from '../../platform/types/largeFiles';
 import { encodeJson } from '../sync/jsonBytes';
@@ -7,6 +8,8 @@ import type { Replica } from '../workspace/openReplica';
 import { type BackupManifest, createFrameWriter } from './backupFormat';
 
 const RECORDS_PER_PAGE = 250;
+/** Without its tombstone, a result that was moved to another student would be restored twice. */
+const BACKED_UP_SQL = `state IN ('live', 'deleted')`;
 
 interface BackupRequest {
   platform: Pick<AppPlatform, 'cipher' | 'getRandomBytes'>;
@@ -24,7 +27,7 @@ export function writeBackup(
   // The write lock keeps sync from changing records between two pages.
   return replica.runWrite(async () => {
     const rows = await replica.queryRows<{ row_id: number }>(
-      `SELECT rowid AS row_id FROM records WHERE state = 'live' ORDER BY rowid`,
+      `SELECT rowid AS row_id FROM records WHERE ${BACKED_UP_SQL} ORDER BY rowid`,
     );
     const recordPageCount = Math.ceil(rows.length / RECORDS_PER_PAGE);
     const fileIds = await listStoredFileIds(replica);
@@ -36,10 +39,10 @@ export function writeBackup(
     for (let pageIndex = 0; pageIndex < recordPageCount; pageIndex++) {
       const records = await selectVersions(
         replica,
-        `WHERE state = 'live' AND rowid >= ? ORDER BY rowid LIMIT ${RECORDS_PER_PAGE}`,
+        `WHERE ${BACKED_UP_SQL} AND rowid >= ? ORDER BY rowid LIMIT ${RECORDS_PER_PAGE}`,
         [rows[pageIndex * RECORDS_PER_PAGE].row_id],
       );
-      await writeFrame(encodeJson(records));
+      await writeFrame(encodeJson(records.map(omitDeletedBody)));
       await reportProgress((pageIndex + 1) / frameCount);
     }
     for (const [fileIndex, fileId] of fileIds.entries()) {

@@ -54,6 +54,19 @@ export async function isGenerationFrozen(
   return results.some(result => result.generationId === generation.id);
 }
 
+/** True when a generation is frozen, or shares an item with one that is. */
+export async function hasFrozenItems(
+  workspace: RecordReader,
+  { examId, items }: ExamGeneration,
+): Promise<boolean> {
+  const itemIds = new Set(items.map(item => item.id));
+  for (const generation of await workspace.listRecords('examGeneration', { examId })) {
+    const sharesItem = generation.items.some(item => itemIds.has(item.id));
+    if (sharesItem && (await isGenerationFrozen(workspace, generation))) return true;
+  }
+  return false;
+}
+
 /**
  * Saves `exam` with `content` as its current generation. The previous one is kept if it is frozen.
  * An id is never reused, so a sheet printed on another device cannot be graded with a new key.

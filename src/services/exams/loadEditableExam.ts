@@ -3,7 +3,7 @@ import type { Blueprint, Exam, ExamGeneration } from '../../domain/exam/records'
 import type { KeyCorrection } from '../../domain/grading/records';
 import type { Workspace } from '../workspace/createWorkspace';
 import { loadBlueprint } from './exams';
-import { isGenerationFrozen, loadCurrentGeneration } from './generations';
+import { hasFrozenItems, isGenerationFrozen, loadCurrentGeneration } from './generations';
 import { type CoursePool, loadQuestionPool } from './loadQuestionPool';
 
 export interface EditableExam {
@@ -15,6 +15,8 @@ export interface EditableExam {
   corrections: KeyCorrection[];
   /** True when a change to the questions makes a new generation beside the current one. */
   isFrozen: boolean;
+  /** True when a letter changed in a typed key regrades sheets that are already printed. */
+  isKeyInUse: boolean;
 }
 
 export async function loadEditableExam(
@@ -34,5 +36,6 @@ export async function loadEditableExam(
     ? { ...savedBlueprint, pickedQuestionIds: listQuestionIds(generation.items) }
     : savedBlueprint;
   const isFrozen = generation !== null && (await isGenerationFrozen(workspace, generation));
-  return pool && { exam, pool, blueprint, generation, corrections, isFrozen };
+  const isKeyInUse = generation !== null && (await hasFrozenItems(workspace, generation));
+  return pool && { exam, pool, blueprint, generation, corrections, isFrozen, isKeyInUse };
 }

@@ -9,7 +9,7 @@ import type { Workspace } from '../workspace/createWorkspace';
 import {
   buildExamRecord,
   type ExamInput,
-  isGenerationFrozen,
+  hasFrozenItems,
   loadCurrentGeneration,
   putGeneration,
 } from './generations';
@@ -33,7 +33,7 @@ export function saveKeyOnlyExam(
 
     const corrections = await workspace.listRecords('keyCorrection', { examId });
     const answerKey = buildAnswerKey(previous, corrections);
-    if (!hasSameStructure(previous, content) || !(await isGenerationFrozen(workspace, previous))) {
+    if (!hasSameStructure(previous, content) || !(await hasFrozenItems(workspace, previous))) {
       await putGeneration(
         workspace,
         transaction,

@@ -44,10 +44,12 @@ export async function moveStudentResults(
       const exam = (await workspace.getRecord('exam', examId))?.name ?? '';
       throw new UserFacingError('grading.errors.bothNumbersGraded', { fromNumber, toNumber, exam });
     }
-    const added = removed.map(result => ({
-      ...applyEdit(result, { kind: 'number', studentNumber: toNumber }, workspace.clock.now()),
-      id: workspace.createId(),
-    }));
+    // Doubts are kept: correcting the roster is no review of a sheet.
+    const edit = { kind: 'number', studentNumber: toNumber } as const;
+    const added = removed.map(result => {
+      const { studentNumber, history } = applyEdit(result, edit, workspace.clock.now());
+      return { ...result, id: workspace.createId(), studentNumber, history };
+    });
     writeResults(transaction, { existing, removed, added });
   }
 }

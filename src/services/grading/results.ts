@@ -3,11 +3,12 @@ import { applyEdit, type ResultEdit } from '../../domain/grading/editResult';
 import { getNormalizedNumber } from '../../domain/grading/gradeExam';
 import {
   detachPage,
+  filterPages,
   findClashingResults,
   getExamStudentId,
   replaceResult,
 } from '../../domain/grading/joinResults';
-import type { ExamAbsence, SheetResult } from '../../domain/grading/records';
+import type { ExamAbsence, ScannedPage, SheetResult } from '../../domain/grading/records';
 import { listRepeatedScans } from '../../domain/grading/repeatedScans';
 import { markGenerationExported } from '../exams/generations';
 import { UserFacingError } from '../userFacingError';
@@ -64,17 +65,26 @@ function updateResult(workspace: Workspace, resultId: string, update: ResultUpda
   });
 }
 
+/** Takes the pages of `result` out of every other result that holds them too. */
+const claimSharedPages: ResultUpdate = (result, existing) => {
+  const isShared = ({ fileId }: ScannedPage) => result.pages.some(page => page.fileId === fileId);
+  const removed = existing.filter(other => other !== result && other.pages.some(isShared));
+  const remainders = removed.map(other => filterPages(other, page => !isShared(page)));
+  return { removed, added: remainders.filter(({ pages }) => pages.length > 0) };
+};
+
 /** Resolves the saved result, whose id changes with its student number. */
 export async function editResult(
   workspace: Workspace,
   { resultId, edit }: { resultId: string; edit: ResultEdit },
 ): Promise<SheetResult> {
-  const [saved] = await updateResult(workspace, resultId, result => {
+  const [saved] = await updateResult(workspace, resultId, (result, existing) => {
     const edited = applyEdit(result, edit, workspace.clock.now());
     const hasNewNumber = getNormalizedNumber(edited) !== getNormalizedNumber(result);
+    const { removed, added } = claimSharedPages(result, edit.kind === 'number' ? existing : []);
     return {
-      removed: [result],
-      added: [hasNewNumber ? { ...edited, id: workspace.createId() } : edited],
+      removed: [result, ...removed],
+      added: [hasNewNumber ? { ...edited, id: workspace.createId() } : edited, ...added],
     };
   });
   return saved;

@@ -38,7 +38,8 @@ export function writeResults(
     if (!result.isNumberUnconfirmed)
       transaction.deleteRecord('examAbsence', getExamStudentId(result));
   }
-  const usedFileIds = new Set(listFileIds(after));
+  const unaffected = existing.filter(result => !before.includes(result));
+  const usedFileIds = new Set(listFileIds([...unaffected, ...after]));
   for (const fileId of listFileIds(before)) {
     if (!usedFileIds.has(fileId)) transaction.deleteRecord('file', fileId);
   }

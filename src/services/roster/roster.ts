@@ -14,6 +14,11 @@ export async function loadRoster(workspace: Workspace, courseId: string): Promis
   return selectRoster(await workspace.listRecords('student', { courseId }));
 }
 
+/** The gaps of a student who is on the roster from `now`. */
+function listRosterGaps({ leftAt, rosterGaps }: Student, now: number): Student['rosterGaps'] {
+  return leftAt === null ? rosterGaps : [...(rosterGaps ?? []), { leftAt, returnedAt: now }];
+}
+
 /** Makes `entries` the course's roster. Only students who join, leave or change are written. */
 export async function replaceRoster(
   workspace: Workspace,
@@ -41,6 +46,7 @@ export async function replaceRoster(
       name,
       addedAt: existing?.addedAt ?? now,
       leftAt: null,
+      rosterGaps: existing && listRosterGaps(existing, now),
     });
   }
   for (const [normalizedNumber, student] of studentsByNumber) {

@@ -12,10 +12,11 @@ export type SheetExportOptions =
 /** Stores the layout before building the PDF, so that no sheet exists that cannot be read. */
 export async function exportSheetPdf(
   workspace: Workspace,
-  { id, examId, courseId }: ExamGeneration,
+  generation: ExamGeneration,
   context: DocumentContext,
   options: SheetExportOptions,
 ): Promise<Uint8Array> {
+  const { id, examId, courseId } = generation;
   const course = await workspace.getRecord('course', courseId);
   const exam = await workspace.getRecord('exam', examId);
   if (!course || !exam) throw new UserFacingError('sheet.errors.examChanged');
@@ -25,5 +26,5 @@ export async function exportSheetPdf(
     options.kind === 'named'
       ? { students, blankCount: options.spareCount, hasSignatureList: options.hasSignatureList }
       : ONE_BLANK_SHEET;
-  return buildSheetPdf(context, { course, exam, layout }, selection);
+  return buildSheetPdf(context, { course, exam, generation, layout }, selection);
 }

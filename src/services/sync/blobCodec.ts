@@ -4,6 +4,7 @@ import type { PushedBlob, SyncBlob } from '../../contract/sync';
 import { countFileChunks } from '../../domain/sync/limits';
 import {
   formatRecordKey,
+  omitDeletedBody,
   type RecordKey,
   type RecordVersion,
   type SyncConflict,
@@ -51,13 +52,12 @@ export async function createBlobCodec(cipher: Cipher, { workspaceId, syncKeyHex 
 
     async encryptRecord(record: RecordVersion): Promise<PushedBlob> {
       const id = await hashRecordKey(record);
-      const body = record.state === 'live' ? record.body : null;
       const file = findRetainedFile(record);
       return {
         id,
         updatedAt: record.updatedAt,
         formatVersion: SYNC_FORMAT_VERSION,
-        ciphertext: await encrypt(id, encodeJson({ ...record, body })),
+        ciphertext: await encrypt(id, encodeJson(omitDeletedBody(record))),
         file: file
           ? { id: await hashFileId(file.id), chunkCount: countFileChunks(file.byteLength) }
           : undefined,

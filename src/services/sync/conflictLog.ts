@@ -1,8 +1,8 @@
 import type { ConflictGroup } from '../../domain/sync/groupConflicts';
-import { hasSameBody, isPrinted } from '../../domain/sync/mergeRecord';
+import { compareStages, hasSameBody, isPrinted } from '../../domain/sync/mergeRecord';
 import {
   formatRecordKey,
-  type RecordKey,
+  listParentKeys,
   type RecordVersion,
   type SyncConflict,
 } from '../../domain/sync/records';
@@ -13,17 +13,13 @@ import { findVersions, putVersionBody } from './recordVersions';
 
 type VersionsByKey = Map<string, RecordVersion>;
 
-function listParentKeys({ courseId, examId }: RecordVersion): RecordKey[] {
-  const keys: RecordKey[] = [];
-  if (courseId !== null) keys.push({ kind: 'course', id: courseId });
-  if (examId !== null) keys.push({ kind: 'exam', id: examId });
-  return keys;
-}
-
 function restoreEdit(transaction: Transaction, entry: SyncConflict, versions: VersionsByKey): void {
   const { discarded } = entry;
   const current = versions.get(formatRecordKey(discarded));
   if (current && isPrinted(current)) throw new UserFacingError('sync.conflicts.errors.printed');
+  if (current && compareStages(discarded, current) < 0) {
+    throw new UserFacingError('sync.conflicts.errors.earlierStage');
+  }
   if (discarded.state === 'live') putVersionBody(transaction, discarded);
   else transaction.deleteRecord(discarded.kind, discarded.id);
   transaction.deleteRecord('syncConflict', entry.id);

@@ -1,7 +1,12 @@
 import { indexBy } from '../../domain/common/collections';
 import type { MergeFunction, MergeOutcome } from '../../domain/sync/mergeRecord';
 import { mergeBackedUpRecord, mergeSyncedRecord } from '../../domain/sync/mergeRecord';
-import { formatRecordKey, type RecordKey, type RecordVersion } from '../../domain/sync/records';
+import {
+  formatRecordKey,
+  listParentKeys,
+  type RecordKey,
+  type RecordVersion,
+} from '../../domain/sync/records';
 import type { SqlValue } from '../../platform/types/storage';
 import type { Replica } from '../workspace/openReplica';
 import type { PendingChanges, Transaction } from '../workspace/transaction';
@@ -58,12 +63,14 @@ export async function mergeIncoming(
   { records, source, transaction, changes }: MergeRequest,
 ): Promise<void> {
   const localsByKey = await findVersions(replica, records);
+  const isDeleted = (key: RecordKey) =>
+    localsByKey.get(formatRecordKey(key))?.state === 'cascadeDeleted';
   const conflicts: NonNullable<MergeOutcome['conflict']>[] = [];
 
   for (const incoming of records) {
     const local = localsByKey.get(formatRecordKey(incoming));
     const { record, conflict }: MergeOutcome = local
-      ? MERGE_FUNCTIONS[source](local, incoming, replica.id)
+      ? MERGE_FUNCTIONS[source](local, incoming, replica.id, listParentKeys(local).some(isDeleted))
       : { record: incoming };
     if (conflict) conflicts.push(conflict);
 

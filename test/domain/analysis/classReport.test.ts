@@ -92,3 +92,11 @@ describe('falling behind', () => {
     expect(listConcerns(report)).toEqual([[], ['lowAttendance'], []]);
   });
 });
+
+test('a student whose only result is incomplete is listed, although there is no roster', () => {
+  const exam = buildExam(['AA']);
+  exam.results[0].answers[1] = { kind: 'missing' };
+  expect(buildClassReport(buildClassReportInput([exam])).students).toMatchObject([
+    { studentNumber: '1', overallRatio: null },
+  ]);
+});

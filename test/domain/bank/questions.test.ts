@@ -61,6 +61,13 @@ describe('option order', () => {
     'Yukarıdakilerin tümü',
     'A ve C',
     'Hem A hem de B',
+    'Only B',
+    'A and B, but not C',
+    'Both A and B are needed for the limit to exist',
+    'All choices are correct',
+    'None of the mentioned',
+    'Same as above',
+    'Tüm şıklar doğrudur',
   ])('matters for "%s"', option => expect(hasPositionalOption([option])).toBe(true));
 
   test.each([
@@ -69,6 +76,8 @@ describe('option order', () => {
     'Vitamin A',
     'I and II',
     'A function and a set',
+    'Only a constant',
+    'Both a line and a plane',
   ])('does not matter for "%s"', option => expect(hasPositionalOption([option])).toBe(false));
 
   test.each([

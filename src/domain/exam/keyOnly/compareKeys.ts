@@ -25,7 +25,10 @@ export function listChangedAnswers(answerKey: AnswerKey, typedItems: readonly Ex
   });
 }
 
-/** Gives each typed item the points and tags, and if its key is the same the id, of its precursor. */
+/**
+ * Gives each typed item the points and tags of its precursor. It takes the id, and with that the
+ * corrections, only if no letter of its booklet differs: one letter can agree by chance.
+ */
 export function inheritItemDetails(
   typed: GenerationContent,
   previous: GenerationContent,
@@ -35,22 +38,26 @@ export function inheritItemDetails(
   const previousSets = listItemSets(previous);
   const inheritedIds = new Map<string, string>();
 
-  const items = listItemSets(typed).flatMap((itemSet, setIndex) =>
-    itemSet.map((item, index) => {
-      const precursor = (previousSets.at(setIndex) ?? previousSets[0]).at(index);
+  function contradictsKey(item: ExamItem, precursor?: ExamItem): boolean {
+    if (precursor?.type !== item.type) return false;
+    const currentKey = keyedItems.get(precursor.id)?.acceptedOptionIndexes[0] ?? null;
+    return item.optionCount !== precursor.optionCount || item.correctOptionIndex !== currentKey;
+  }
+
+  const items = listItemSets(typed).flatMap((itemSet, setIndex) => {
+    const precursors = previousSets.at(setIndex) ?? previousSets[0];
+    const isOtherPaper = itemSet.some((item, index) => contradictsKey(item, precursors.at(index)));
+    return itemSet.map((item, index) => {
+      const precursor = precursors.at(index);
       if (precursor?.type !== item.type) return item;
-      // An added booklet takes booklet A's points, so that their totals are equal.
-      if (setIndex >= previousSets.length) return { ...item, points: precursor.points };
-      const currentKey = keyedItems.get(precursor.id)?.acceptedOptionIndexes[0] ?? null;
-      const isUnchanged =
-        item.optionCount === precursor.optionCount &&
-        item.correctOptionIndex === precursor.correctOptionIndex &&
-        item.correctOptionIndex === currentKey;
-      if (isUnchanged) inheritedIds.set(item.id, precursor.id);
       const { points, topic, outcomeIds } = precursor;
-      return isUnchanged ? precursor : { ...item, points, topic, outcomeIds };
-    }),
-  );
+      // An added booklet takes booklet A's points, so that their totals are equal.
+      if (setIndex >= previousSets.length) return { ...item, points };
+      if (isOtherPaper) return { ...item, points, topic, outcomeIds };
+      inheritedIds.set(item.id, precursor.id);
+      return precursor;
+    });
+  });
   const booklets = typed.booklets.map(({ letter, entries }) => ({
     letter,
     entries: entries.map(entry => ({

@@ -31,7 +31,7 @@ export function useQuestionForm({ bank, initialDraft, existing }: QuestionFormOp
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const { showSuccess } = useFeedback();
-  const saveQuestion = useSaveQuestion();
+  const saveQuestion = useSaveQuestion(existing);
   const pickPicture = usePickPicture();
   const snippetTargets = useRef<SnippetTarget[]>([]);
   const [unsavedPictures, setUnsavedPictures] = useState<UnsavedPictures>(new Map());
@@ -56,7 +56,7 @@ export function useQuestionForm({ bank, initialDraft, existing }: QuestionFormOp
   function submitForm(onSaved: (draft: QuestionDraft) => void) {
     return form.handleSubmit(draft =>
       saveQuestion.mutate(
-        { courseId: bank.course.id, existing, draft, pictures: unsavedPictures },
+        { courseId: bank.course.id, draft, pictures: unsavedPictures },
         {
           onSuccess(isSaved) {
             if (!isSaved) return;

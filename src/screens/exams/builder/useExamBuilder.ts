@@ -28,7 +28,7 @@ export function useExamBuilder({ pool, existing }: ExamFormProps) {
   );
   const [blueprint, setBlueprint] = useState(initialBlueprint);
   const [failure, setFailure] = useState<SelectionFailure | null>(null);
-  const { confirmNewVersion, showSavedExam } = useExamEditing(
+  const { confirmOverwrite, confirmNewVersion, showSavedExam } = useExamEditing(
     existing,
     form.formState.isDirty || blueprint !== initialBlueprint,
   );
@@ -63,12 +63,13 @@ export function useExamBuilder({ pool, existing }: ExamFormProps) {
 
     submitGeneration: form.handleSubmit(async details => {
       if (!selection.ok) return setFailure(selection);
-      if (!(await confirmRegeneration())) return;
+      if (!(await confirmOverwrite()) || !(await confirmRegeneration())) return;
       const questions = selection.value;
       generateExam.mutate({ ...input, details, questions }, { onSuccess: showSavedExam });
     }),
 
     submitDetails: form.handleSubmit(async details => {
+      if (!(await confirmOverwrite())) return;
       const changesBooklets =
         details.bookletCount !== existing?.exam.bookletCount ||
         blueprint.shufflesOptions !== initialBlueprint.shufflesOptions;

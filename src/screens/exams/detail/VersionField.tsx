@@ -2,6 +2,7 @@ import { SelectField } from '../../../components/SelectField';
 import type { ExamGeneration } from '../../../domain/exam/records';
 import type { GradedExam } from '../../../domain/grading/gradeExam';
 import { useLocale } from '../../../hooks/useLocale';
+import { describeVersion } from '../../../i18n/describeExam';
 import { formatDayAndTime } from '../../../i18n/formatDates';
 
 interface VersionFieldProps {
@@ -21,12 +22,9 @@ export function VersionField({
     .sort((first, second) => second.sequenceNumber - first.sequenceNumber)
     .map(({ id, sequenceNumber, exportedAt }) => ({
       value: id,
-      label: t(
-        id === exam.currentGenerationId ? 'exams.versions.current' : 'exams.versions.earlier',
-        {
-          number: sequenceNumber,
-        },
-      ),
+      label: t(`exams.versions.${id === exam.currentGenerationId ? 'current' : 'earlier'}`, {
+        version: describeVersion({ id, sequenceNumber }, t),
+      }),
       description:
         exportedAt === null
           ? t('exams.versions.notPrinted')

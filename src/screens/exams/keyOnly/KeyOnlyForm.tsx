@@ -48,7 +48,10 @@ export function KeyOnlyForm({ pool, existing }: ExamFormProps) {
         : EMPTY_KEY_FIELDS),
     },
   });
-  const { confirmNewVersion, showSavedExam } = useExamEditing(existing, form.formState.isDirty);
+  const { confirmOverwrite, confirmNewVersion, showSavedExam } = useExamEditing(
+    existing,
+    form.formState.isDirty,
+  );
   const { bookletCount, optionCount, writtenCount, booklets } = form.watch();
   const firstKey = parseKeyText(booklets[0].key, optionCount);
 
@@ -59,6 +62,7 @@ export function KeyOnlyForm({ pool, existing }: ExamFormProps) {
       const fieldName = `booklets.${result.bookletIndex}.${result.field}` as const;
       return form.setError(fieldName, { message }, { shouldFocus: true });
     }
+    if (!(await confirmOverwrite())) return;
     const content = result.value;
     if (generation && !hasSameStructure(generation, content) && !(await confirmNewVersion()))
       return;
@@ -75,7 +79,7 @@ export function KeyOnlyForm({ pool, existing }: ExamFormProps) {
         <Notice
           tone="surface"
           message={t(
-            existing?.isFrozen ? 'exams.keyOnly.printedNotice' : 'exams.keyOnly.explanation',
+            existing?.isKeyInUse ? 'exams.keyOnly.printedNotice' : 'exams.keyOnly.explanation',
           )}
         />
         <ExamDetailsFields />

@@ -39,7 +39,10 @@ export function ExamReview({ editable, generation }: ExamReviewProps) {
     () => JSON.stringify(items) !== JSON.stringify(generation.items),
     [items, generation],
   );
-  const { confirmNewVersion, showSavedExam } = useExamEditing(editable, hasChanges);
+  const { confirmOverwrite, confirmNewVersion, showSavedExam } = useExamEditing(
+    editable,
+    hasChanges,
+  );
 
   const content = { items, booklets: generation.booklets };
   const itemSets = listItemSets(content);
@@ -48,7 +51,7 @@ export function ExamReview({ editable, generation }: ExamReviewProps) {
 
   async function saveItems() {
     if (!hasChanges) return showSavedExam(exam.id);
-    if (!(await confirmNewVersion())) return;
+    if (!(await confirmOverwrite()) || !(await confirmNewVersion())) return;
     reviseExam.mutate({ examId: exam.id, items }, { onSuccess: () => showSavedExam(exam.id) });
   }
 

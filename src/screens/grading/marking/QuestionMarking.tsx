@@ -26,13 +26,14 @@ export function QuestionMarking({
     () => new Set(answers.filter(answer => answer.awardedPoints !== null).map(getResultId)),
   );
   const getSortKey = (answer: WrittenAnswer) => Number(initiallyMarkedIds.has(getResultId(answer)));
+  const pointTexts = answers.map(({ maxPoints }) => formatPoints(maxPoints, language));
 
   return (
     <>
       <PageColumn className="pb-1 pt-3">
         <View className="rounded-xl border border-good bg-good-tint px-4 py-2">
           <AppText variant="captionStrong" color="good">
-            {t('grading.marking.modelAnswer', { points: formatPoints(item.points, language) })}
+            {t('grading.marking.modelAnswer', { points: [...new Set(pointTexts)].join(' / ') })}
           </AppText>
           <AppText variant="question" numberOfLines={4}>
             {item.acceptedAnswers.join('  ·  ') || t('grading.marking.noModelAnswer')}
@@ -42,7 +43,7 @@ export function QuestionMarking({
       <PageList
         items={[...answers].sort((first, second) => getSortKey(first) - getSortKey(second))}
         getKey={getResultId}
-        renderItem={answer => <WrittenAnswerCard answer={answer} maxPoints={item.points} />}
+        renderItem={answer => <WrittenAnswerCard answer={answer} />}
         header={
           <>
             {header}

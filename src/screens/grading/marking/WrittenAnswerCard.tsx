@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import type { Points } from '../../../domain/common/points';
 import type { WrittenAnswer } from '../../../domain/grading/writtenAnswers';
 import { useEditResult, useSheetPictures } from '../../../hooks/queries/grading';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
@@ -10,13 +9,7 @@ import { describeResult } from '../sheet/describeResult';
 import { WrittenAnswerCrop } from '../sheet/SheetCrop';
 import { MarkButtons } from './MarkButtons';
 
-export function WrittenAnswerCard({
-  answer,
-  maxPoints,
-}: {
-  answer: WrittenAnswer;
-  maxPoints: Points;
-}) {
+export function WrittenAnswerCard({ answer }: { answer: WrittenAnswer }) {
   const { t } = useLocale();
   const isWide = useIsWideLayout();
   const editResult = useEditResult();
@@ -40,7 +33,7 @@ export function WrittenAnswerCard({
           // Rows are recycled, and an open dialog must not pass to another student.
           key={resultId}
           label={title}
-          maxPoints={maxPoints}
+          maxPoints={answer.maxPoints}
           awardedPoints={answer.awardedPoints}
           onChange={awardedPoints =>
             editResult({ resultId, edit: { kind: 'written', answerIndex, awardedPoints } })

@@ -1,5 +1,5 @@
 import type { AnswerKey, AnswerKeyEntry } from '../../../domain/grading/answerKey';
-import { describeKeyEntry } from '../../../i18n/describeExam';
+import { describeKeyEntry, describeVersion } from '../../../i18n/describeExam';
 import { formatDay } from '../../../i18n/formatDates';
 import { formatPoints } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
@@ -56,7 +56,7 @@ export async function buildKeyPdf(
   const subtitle = [
     `${course.code} ${exam.name}`,
     formatDay(exam.date, language),
-    t('exams.version', { number: generation.sequenceNumber }),
+    describeVersion(generation, t),
   ].join(' · ');
   const writer = await createReportWriter(context, {
     title: `${t('exams.key.title')} · ${subtitle}`,

@@ -1,4 +1,5 @@
 import type { BookletLetter } from '../../../domain/exam/records';
+import { describeVersion } from '../../../i18n/describeExam';
 import type { PdfCanvas } from '../pdf/createCanvas';
 import { COLORS, stackBoxes } from './box';
 import type { ColumnSet } from './paginateBlocks';
@@ -29,7 +30,7 @@ function drawFooter(paper: PaperContext, page: PdfCanvas, pageNumber: number, pa
   const { metrics, generation, t } = paper;
   const size = metrics.smallFontSize;
   const style = { size, y: page.height - PAGE_MARGIN + size, color: COLORS.muted };
-  const version = t('exams.version', { number: generation.sequenceNumber });
+  const version = describeVersion(generation, t);
   page.drawText(version, { ...style, x: PAGE_MARGIN });
   page.drawText(t('paper.page', { pageNumber, pageCount }), {
     ...style,

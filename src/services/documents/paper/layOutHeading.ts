@@ -1,6 +1,10 @@
 import { sumPoints } from '../../../domain/exam/items';
 import type { BookletLetter } from '../../../domain/exam/records';
-import { describePoints, getStandardInstructions } from '../../../i18n/describeExam';
+import {
+  describePoints,
+  describeVersion,
+  getStandardInstructions,
+} from '../../../i18n/describeExam';
 import { formatDay } from '../../../i18n/formatDates';
 import type { TextStyle } from '../pdf/types';
 import { type Box, createSpacer, createTextBox, joinBoxes, stackBoxes } from './box';
@@ -55,6 +59,10 @@ function layOutTitle(paper: PaperContext, width: number): Box {
     ...layOutLines(`${course.code} ${course.name} · ${course.term}`, { size: unit * 1.2 }),
     ...layOutLines(exam.name, { size: unit * 2.2, face: 'bold' }),
     ...layOutLines(unbreakableFacts.join(' · '), { size: unit * 1.1 }),
+    ...layOutLines(t('paper.versionCheck', { version: describeVersion(generation, t) }), {
+      size: unit * 1.1,
+      face: 'bold',
+    }),
   ]);
   return { ...title, width };
 }

@@ -1,6 +1,7 @@
 import type { Course } from '../../../domain/course/records';
-import type { Exam } from '../../../domain/exam/records';
+import type { Exam, ExamGeneration } from '../../../domain/exam/records';
 import type { SheetLayout } from '../../../domain/sheet/layout';
+import { describeVersion } from '../../../i18n/describeExam';
 import { formatDay } from '../../../i18n/formatDates';
 import type { DocumentContext } from '../documentContext';
 import type { PdfCanvas } from '../pdf/createCanvas';
@@ -21,6 +22,7 @@ export const SHEET_COLORS = {
 export interface SheetSource {
   course: Pick<Course, 'code' | 'name'>;
   exam: Pick<Exam, 'name' | 'date'>;
+  generation: Pick<ExamGeneration, 'id' | 'sequenceNumber'>;
   layout: SheetLayout;
 }
 
@@ -35,10 +37,10 @@ export function addMillimetrePage(pdf: PdfDocument, draw: (canvas: PdfCanvas) =>
   canvas.drawTransformed({ scale: POINTS_PER_MM }, () => draw(canvas));
 }
 
-/** Draws the caption, the exam's name and its course, centred between the top markers. */
+/** Draws the caption and the exam's version, name and course, centred between the top markers. */
 export function drawHeading(
   canvas: PdfCanvas,
-  { context, course, exam, layout }: SheetDocument,
+  { context, course, exam, generation, layout }: SheetDocument,
   caption: string,
 ): void {
   const placement = { x: layout.width / 2, align: 'center', maxWidth: layout.width - 54 } as const;
@@ -48,7 +50,9 @@ export function drawHeading(
     context.institution,
   ];
   const color = SHEET_COLORS.muted;
-  canvas.drawText(caption, { ...placement, y: 12.6, size: 3, face: 'bold', color });
+  const version = describeVersion(generation, context.t);
+  canvas.drawText(caption, { ...placement, y: 11, size: 3, face: 'bold', color });
+  canvas.drawText(version, { ...placement, y: 15.2, size: 3, face: 'bold' });
   canvas.drawText(exam.name, { ...placement, y: 21, size: 4.8, face: 'bold' });
   canvas.drawText(details.filter(Boolean).join('  ·  '), { ...placement, y: 26, size: 2.9, color });
 }
