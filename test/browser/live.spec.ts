@@ -139,7 +139,7 @@ test('flow: live activities', async ({ page, openDevice }) => {
     await openTab(page, 'Questions');
     await expect(page.getByRole('group', { name: 'Question 1' })).toContainText('50% right');
     await clickButton(page, 'Export');
-    const csv = await captureDownload(page, () => clickButton(page, 'Every answer as CSV'));
+    const csv = await captureDownload(page, () => clickButton(page, 'Every answer (CSV)'));
     expect(csv.toString()).toContain('20240102,Jonas Okafor,2,1,2,');
     await clickButton(page, 'Back');
   });

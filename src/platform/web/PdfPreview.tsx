@@ -4,7 +4,9 @@ import { createRange } from '../../domain/common/collections';
 import type { PdfPreviewProps } from '../types/files';
 import { openPdfDocument } from './openPdfDocument';
 
-const RENDER_WIDTH_PX = 1400;
+const MAX_RENDER_WIDTH_PX = 1400;
+/** Leaves room to zoom. Browsers draw jagged text when they shrink a canvas by more than this. */
+const MAX_OVERSAMPLING = 2;
 const A4_ASPECT_RATIO = 210 / 297;
 
 interface PdfPageProps {
@@ -21,7 +23,8 @@ function PdfPageCanvas({ pdf, pageNumber, onError }: PdfPageProps) {
       const page = await pdf.getPage(pageNumber);
       const canvas = canvasRef.current;
       if (!isMounted || !canvas) return;
-      const scale = RENDER_WIDTH_PX / page.getViewport({ scale: 1 }).width;
+      const renderWidth = Math.min(MAX_RENDER_WIDTH_PX, canvas.clientWidth * devicePixelRatio * MAX_OVERSAMPLING);
+ const scale = renderWidth / page.getViewport({ scale: 1 }).width;
       const viewport = page.getViewport({ scale });
       canvas.width = viewport.width;
       canvas.height = viewport.height;

@@ -1,4 +1,5 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
@@ -11,6 +12,7 @@ import { Tag } from '../../components/Tag';
 import type { Course } from '../../domain/course/records';
 import type { LearningOutcome } from '../../domain/outcomes/records';
 import { useLearningOutcomes, useProgramOutcomes } from '../../hooks/queries/outcomes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { LearningOutcomeDialog } from './LearningOutcomeDialog';
 import { OutcomeListDialog } from './OutcomeListDialog';
@@ -32,6 +34,7 @@ function MappingTags({ outcome }: { outcome: LearningOutcome }) {
 
 export function OutcomesSegment({ course }: { course: Course }) {
   const { t } = useLocale();
+  const navigation = useAppNavigation();
   const [editing, setEditing] = useState<{ outcome?: LearningOutcome } | null>(null);
   const [isPasting, setIsPasting] = useState(false);
   const pasteButtonProps = {
@@ -61,6 +64,7 @@ export function OutcomesSegment({ course }: { course: Course }) {
           ))}
           {outcomes.length > 0 ? (
             <>
+<Button icon={Grid3x3} label={t('outcomes.mapping.open')} onPress={() => navigation.navigate('MappingMatrix', { courseId: course.id })} />
               <Button variant="outline" {...addButtonProps} />
               <Button variant="plain" size="compact" {...pasteButtonProps} />
             </>
