@@ -1,9 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { BaseProviders } from '../src/components/BaseProviders';
 import { ErrorState } from '../src/components/ErrorState';
 import { buildPublicUrl, type PublicLink } from '../src/domain/classroom/links';
-import { useLocale } from '../src/hooks/useLocale';
 import { publicTranslations } from '../src/i18n/publicTranslations';
 import { createWebBasePlatform } from '../src/platform/web/base';
 import { createBaseServices } from '../src/services/createBaseServices';
@@ -13,9 +12,7 @@ type PageRenderer = (code: string | undefined, openCode: (code?: string) => void
 
 /** Keeps the code in the URL, so that a reload returns to the same session. */
 function PublicRouter({ link, renderPage }: { link: PublicLink; renderPage: PageRenderer }) {
-  const { language } = useLocale();
   const [currentCode, setCurrentCode] = useState(link.code);
-  useEffect(() => document.documentElement.setAttribute('lang', language), [language]);
   return renderPage(currentCode, code => {
     history.replaceState(null, '', buildPublicUrl(location.origin, { page: link.page, code }));
     setCurrentCode(code);

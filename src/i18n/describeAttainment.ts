@@ -26,7 +26,10 @@ export function listSummaryFigures(attainments: readonly Attainment[], locale: L
   const { metCount, meanRatio } = summarizeAttainments(attainments);
   return [
     {
-      value: t('accreditation.figures.fraction', { part: metCount, total: attainments.length }),
+      value:
+        meanRatio === null
+          ? NO_VALUE
+          : t('accreditation.figures.fraction', { part: metCount, total: attainments.length }),
       label: t('accreditation.figures.met'),
     },
     { value: formatRatio(meanRatio, locale.language), label: t('accreditation.figures.mean') },

@@ -20,6 +20,8 @@ export function createBaseServices(platform: BasePlatform, translations: Resourc
   const getLanguage = () =>
     preferencesStore.getState().language ?? resolveLanguage(platform.getLanguageTag());
   const i18n = createI18n(translations, getLanguage());
+  platform.setDocumentLanguage?.(getLanguage());
+  i18n.on('languageChanged', language => platform.setDocumentLanguage?.(language));
   preferencesStore.subscribe(() => {
     if (i18n.language !== getLanguage()) void i18n.changeLanguage(getLanguage());
   });

@@ -27,6 +27,8 @@ export interface BasePlatform {
   preferences: KeyValueStore;
   getDeviceId(): Promise<string>;
   getLanguageTag(): string;
+  /** Tells the browser and its screen readers the page's language. Absent on a phone. */
+  setDocumentLanguage?(languageTag: string): void;
   /** Cryptographically secure. */
   getRandomBytes(byteCount: number): Uint8Array;
   /** Calls `listener` with the current state, and on every change. */

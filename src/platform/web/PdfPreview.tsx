@@ -23,8 +23,11 @@ function PdfPageCanvas({ pdf, pageNumber, onError }: PdfPageProps) {
       const page = await pdf.getPage(pageNumber);
       const canvas = canvasRef.current;
       if (!isMounted || !canvas) return;
-      const renderWidth = Math.min(MAX_RENDER_WIDTH_PX, canvas.clientWidth * devicePixelRatio * MAX_OVERSAMPLING);
- const scale = renderWidth / page.getViewport({ scale: 1 }).width;
+      const renderWidth = Math.min(
+        MAX_RENDER_WIDTH_PX,
+        canvas.clientWidth * devicePixelRatio * MAX_OVERSAMPLING,
+      );
+      const scale = renderWidth / page.getViewport({ scale: 1 }).width;
       const viewport = page.getViewport({ scale });
       canvas.width = viewport.width;
       canvas.height = viewport.height;

@@ -40,6 +40,7 @@ export function createWebBasePlatform(): BasePlatform {
     preferences: localStorageStore,
     getDeviceId,
     getLanguageTag: () => navigator.language,
+    setDocumentLanguage: languageTag => document.documentElement.setAttribute('lang', languageTag),
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     subscribeToNetwork,
     keepScreenAwake,

@@ -64,7 +64,11 @@ export function OutcomesSegment({ course }: { course: Course }) {
           ))}
           {outcomes.length > 0 ? (
             <>
-<Button icon={Grid3x3} label={t('outcomes.mapping.open')} onPress={() => navigation.navigate('MappingMatrix', { courseId: course.id })} />
+              <Button
+                icon={Grid3x3}
+                label={t('outcomes.mapping.open')}
+                onPress={() => navigation.navigate('MappingMatrix', { courseId: course.id })}
+              />
               <Button variant="outline" {...addButtonProps} />
               <Button variant="plain" size="compact" {...pasteButtonProps} />
             </>

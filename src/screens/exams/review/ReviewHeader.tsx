@@ -91,14 +91,9 @@ export function ReviewHeader(props: ReviewHeaderProps) {
           value={formatPoints(sumPoints(items), language)}
           label={t('exams.review.pointsLabel')}
         />
-        {!isKeyOnly(content) && (
+        {estimate && (
           <StatTile
-            value={
-              estimate
-                ? formatPercent(estimate.ratio, language)
-                : t('questions.difficulty.untested')
-            }
-            isPhrase={!estimate}
+            value={formatPercent(estimate.ratio, language)}
             label={t('exams.review.expectedLabel')}
           />
         )}
