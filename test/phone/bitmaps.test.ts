@@ -27,7 +27,6 @@ test.each(['RGBA', 'BGRA', 'ARGB', 'ABGR', 'XRGB'])(
     const bitmap = {
       ...size,
       dispose: jest.fn(),
-      resizeAsync: async () => bitmap,
       renderIntoAsync: async () => bitmap,
       toRawPixelDataAsync: async () => ({ ...size, buffer, pixelFormat }),
     };

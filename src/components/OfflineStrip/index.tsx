@@ -14,7 +14,7 @@ export function OfflineStrip() {
       className="my-1 flex-row items-center gap-2 self-center rounded-full bg-dock px-3 py-1.5"
     >
       <Icon icon={WifiOff} size={14} color="gold" />
-      <AppText variant="captionStrong" color="on-dock">
+      <AppText variant="captionStrong" color="on-dock" className="shrink">
         {t('common.offline')}
       </AppText>
     </View>

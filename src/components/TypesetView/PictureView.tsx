@@ -17,16 +17,22 @@ export function PictureView({ picture, uri, label, scale }: PictureViewProps) {
       accessible
       role="img"
       aria-label={label}
-      className="my-1 max-w-full items-center justify-center overflow-hidden rounded-lg bg-raised"
-      style={{ width: picture.width * scale, aspectRatio: picture.width / picture.height }}
+      className="my-1 max-w-full overflow-hidden rounded-lg bg-raised"
+      style={{ width: picture.width * scale }}
     >
-      {uri ? (
-        <View className="h-full w-full bg-paper">
-          <Image source={{ uri }} resizeMode="contain" style={{ flex: 1 }} />
-        </View>
-      ) : (
-        <Icon icon={ImageIcon} color="muted" />
-      )}
+      {/* A view of its own, because Yoga applies `aspectRatio` before `maxWidth`. */}
+      <View
+        className="w-full items-center justify-center"
+        style={{ aspectRatio: picture.width / picture.height }}
+      >
+        {uri ? (
+          <View className="h-full w-full bg-paper">
+            <Image source={{ uri }} resizeMode="contain" style={{ flex: 1 }} />
+          </View>
+        ) : (
+          <Icon icon={ImageIcon} color="muted" />
+        )}
+      </View>
     </View>
   );
 }

@@ -27,13 +27,14 @@ export function decodeBitmap(bytes: Uint8Array): Promise<Image> {
 /** Redraws `bitmap` on white, scaled down to `maxDimension`, and disposes of it. */
 export async function flattenBitmap(bitmap: Image, maxDimension: number): Promise<Image> {
   const { width, height } = limitSize(bitmap, maxDimension);
+  // On Android, renderInto scales without filtering, which breaks up thin lines.
+  const scaled = width < bitmap.width ? await bitmap.resizeAsync(width, height) : bitmap;
   // Without an alpha channel, Android would allocate 16-bit colour.
   const background = await Images.createBlankImageAsync(width, height, true, WHITE);
   try {
-    return await background.renderIntoAsync(bitmap, 0, 0, width, height);
+    return await background.renderIntoAsync(scaled, 0, 0, width, height);
   } finally {
-    background.dispose();
-    bitmap.dispose();
+    new Set([background, scaled, bitmap]).forEach(image => image.dispose());
   }
 }
 

@@ -30,21 +30,24 @@ export function SheetCrop({ picture: { layout, uri }, area, label, maxScale = 5 
       role="img"
       aria-label={label}
       className="w-full overflow-hidden rounded-lg bg-paper"
-      style={{ aspectRatio: width / height, maxWidth: width * maxScale }}
+      style={{ maxWidth: width * maxScale }}
     >
-      <Image
-        source={{ uri }}
-        resizeMode="stretch"
-        fadeDuration={0}
-        accessibilityIgnoresInvertColors
-        style={{
-          position: 'absolute',
-          left: toPercent(-x / width),
-          top: toPercent(-y / height),
-          width: toPercent(layout.width / width),
-          height: toPercent(layout.height / height),
-        }}
-      />
+      {/* A view of its own, because Yoga applies `aspectRatio` before `maxWidth`. */}
+      <View style={{ width: '100%', aspectRatio: width / height }}>
+        <Image
+          source={{ uri }}
+          resizeMode="stretch"
+          fadeDuration={0}
+          accessibilityIgnoresInvertColors
+          style={{
+            position: 'absolute',
+            left: toPercent(-x / width),
+            top: toPercent(-y / height),
+            width: toPercent(layout.width / width),
+            height: toPercent(layout.height / height),
+          }}
+        />
+      </View>
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function QuestionOutcomes({ quiz, items }: { quiz: QuizOutcome; items: Ac
     const share = correctCount / responseCount;
     return (
       <Card key={index} role="group" aria-label={label} className="gap-2">
-        <View className="flex-row items-baseline justify-between gap-3">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <AppText variant="label" headingLevel={2}>
             {label}
           </AppText>
