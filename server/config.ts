@@ -24,6 +24,7 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  SYNC_QUOTA_MB: z.coerce.number().int().positive().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_SHA256: z.string().optional(),
 });

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
+import { MEGABYTE } from '../src/domain/common/fileLimits';
 import { SECOND_MS, systemClock } from '../src/domain/common/time';
 import { createApp } from './app';
 import { parseServerConfig } from './config';
@@ -27,6 +28,7 @@ async function runServer(): Promise<void> {
     clock: systemClock,
     mail: createSmtpMailSender(config.SMTP_URL, config.MAIL_FROM),
     secret: config.SERVER_SECRET,
+    syncQuotaBytes: config.SYNC_QUOTA_MB && config.SYNC_QUOTA_MB * MEGABYTE,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
   });
   const site = createSite(app.hono, WEB_DIRECTORY, config);

@@ -24,3 +24,13 @@ test.each(['9f2c4e7a1b8d', 'a'.repeat(64), 'please-change-this-before-going-to-p
     );
   },
 );
+
+test('SYNC_QUOTA_MB is read as a number', () => {
+  expect(parseServerConfig({ ...VALID_ENVIRONMENT, SYNC_QUOTA_MB: '500' }).SYNC_QUOTA_MB).toBe(500);
+});
+
+test.each(['0', '2GB'])('SYNC_QUOTA_MB=%s is refused', quota => {
+  expect(() => parseServerConfig({ ...VALID_ENVIRONMENT, SYNC_QUOTA_MB: quota })).toThrow(
+    'SYNC_QUOTA_MB',
+  );
+});

@@ -1,18 +1,21 @@
 import { createDuplicateDetector } from '../../domain/grading/repeatedScans';
-import { MAX_BATCH_PAGE_COUNT } from '../../domain/grading/scanLimits';
 import type { GreyImage } from '../../domain/image/greyImage';
 import { isBlankPage } from '../../domain/image/isBlankPage';
-import type { PickedFile } from '../../platform/types/files';
-import type { ImageCodec } from '../../platform/types/scanning';
 import { saveDraft } from '../grading/results';
-import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
+import { checkBatchLimits, type ScanBatch } from './checkBatchLimits';
 import { createPageReader, type ScanRefusal } from './createPageReader';
-import { type FileRefusal, forEachPage, isPdfFile, openScanFile } from './openScanFile';
+import {
+  canBeBackSide,
+  type FileRefusal,
+  forEachPage,
+  isPdfFile,
+  openScanFile,
+} from './openScanFile';
 
 export type ImportRefusal = ScanRefusal | FileRefusal;
 
-export interface RejectedPage {
+interface RejectedPage {
   fileName: string;
   /** Counted from 1. Null for a picture, and for a PDF that could not be opened. */
   pageNumber: number | null;
@@ -29,42 +32,8 @@ export interface ImportProgress {
   rejects: RejectedPage[];
 }
 
-interface ImportInput {
-  images: ImageCodec;
-  examId: string;
-  files: readonly PickedFile[];
-  signal: AbortSignal;
+interface ImportInput extends ScanBatch {
   onProgress(progress: ImportProgress): void;
-}
-
-/** A file that cannot be opened counts as one page. */
-async function countPages({ images, files, signal }: ImportInput): Promise<number> {
-  let pageCount = 0;
-  for (const file of files) {
-    if (signal.aborted) break;
-    const opened = await openScanFile(images, file);
-    pageCount += opened.ok ? opened.value.pageCount : 1;
-    if (opened.ok) await opened.value.close();
-    if (pageCount > MAX_BATCH_PAGE_COUNT) {
-      throw new UserFacingError('scanning.import.tooManyPages', { limit: MAX_BATCH_PAGE_COUNT });
-    }
-  }
-  return pageCount;
-}
-
-/** Assumes that as many pages as possible are rescans, which do not count against the plan. */
-async function assertBatchCapacity(
-  workspace: Workspace,
-  examId: string,
-  pageCount: number,
-  scannedCount: number,
-) {
-  const layouts = await workspace.listRecords('sheetLayout', { examId });
-  const pagesPerSheet = Math.max(1, ...layouts.map(layout => layout.pages.length));
-  await workspace.assertCapacity(
-    'monthlySheets',
-    Math.max(0, Math.ceil(pageCount / pagesPerSheet) - scannedCount),
-  );
 }
 
 async function importFiles(workspace: Workspace, input: ImportInput): Promise<ImportProgress> {
@@ -72,8 +41,7 @@ async function importFiles(workspace: Workspace, input: ImportInput): Promise<Im
   const results = await workspace.listRecords('sheetResult', { examId });
   const scannedResults = results.filter(result => result.pages.length > 0);
   const isDuplicate = createDuplicateDetector(scannedResults);
-  const totalPageCount = await countPages(input);
-  await assertBatchCapacity(workspace, examId, totalPageCount, scannedResults.length);
+  const totalPageCount = await checkBatchLimits(workspace, input, scannedResults.length);
   const readPage = await createPageReader(workspace, images, examId);
 
   let progress: ImportProgress = {
@@ -101,8 +69,7 @@ async function importFiles(workspace: Workspace, input: ImportInput): Promise<Im
     pageIndex: number,
   ): Promise<PageOutcome | ImportRefusal> {
     if (!image) return { cause: 'unreadable-file' };
-    // Only an even page can be the back of a sheet in a double-sided scan.
-    if (pageIndex % 2 === 1 && isBlankPage(image)) return 'blank';
+    if (canBeBackSide(pageIndex) && isBlankPage(image)) return 'blank';
     const scan = await readPage(image);
     if (!scan.ok) return scan;
     if (isDuplicate(scan.value.result)) return 'duplicate';

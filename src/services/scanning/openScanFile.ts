@@ -34,6 +34,17 @@ export async function openScanFile(
   return { ok: true, value: picture };
 }
 
+/** True for the pages that hold the backs of the sheets in a double-sided scan. */
+export function canBeBackSide(pageIndex: number): boolean {
+  return pageIndex % 2 === 1;
+}
+
+/** Resolves null for a page that does not exist or cannot be decoded. */
+export async function decodePage(pages: PdfPages, pageIndex: number): Promise<GreyImage | null> {
+  if (pageIndex >= pages.pageCount) return null;
+  return pages.renderPage(pageIndex, STILL_DIMENSION).catch(() => null);
+}
+
 /**
  * Visits each page while the next one is decoded, and then closes `pages`. `image` is null for a
  * page that could not be decoded.
@@ -43,15 +54,11 @@ export async function forEachPage(
   signal: AbortSignal,
   visitPage: (image: GreyImage | null, pageIndex: number) => Promise<void>,
 ): Promise<void> {
-  const decodePage = (pageIndex: number) =>
-    pageIndex < pages.pageCount
-      ? pages.renderPage(pageIndex, STILL_DIMENSION).catch(() => null)
-      : null;
-  let decoding = decodePage(0);
+  let decoding = decodePage(pages, 0);
   try {
     for (let pageIndex = 0; pageIndex < pages.pageCount && !signal.aborted; pageIndex++) {
       const image = await decoding;
-      decoding = decodePage(pageIndex + 1);
+      decoding = decodePage(pages, pageIndex + 1);
       await visitPage(image, pageIndex);
     }
   } finally {

@@ -24,14 +24,19 @@ async function createImportFixture(options?: Parameters<typeof createScanningFix
         progress.completedPageCount >= abortAfterPageCount && controller.abort(),
     });
   }
-  const buildPile = async () =>
+  const buildBatch = async () =>
     buildPickedFile(
-      'pile.pdf',
+      'batch.pdf',
       await buildScannedPdf(
         ['1001', '1002', '1003'].map(studentNumber => drawSheet({ studentNumber })),
       ),
     );
-  return { ...fixture, importFiles, buildPile };
+  async function buildDuplexScan() {
+    const front = drawSheet();
+    const back = { ...front, pixels: front.pixels.map(() => 250) };
+    return buildPickedFile('duplex.pdf', await buildScannedPdf([front, back]));
+  }
+  return { ...fixture, importFiles, buildBatch, buildDuplexScan };
 }
 
 it('names the page of a torn sheet, and saves the others', async () => {
@@ -42,20 +47,16 @@ it('names the page of a torn sheet, and saves the others', async () => {
     drawSheet({ studentNumber: '1003' }),
   ];
   expect(
-    await importFiles([buildPickedFile('pile.pdf', await buildScannedPdf(pages))]),
+    await importFiles([buildPickedFile('batch.pdf', await buildScannedPdf(pages))]),
   ).toMatchObject({
     pageCounts: { saved: 2 },
-    rejects: [{ fileName: 'pile.pdf', pageNumber: 2, refusal: { cause: 'markers-not-found' } }],
+    rejects: [{ fileName: 'batch.pdf', pageNumber: 2, refusal: { cause: 'markers-not-found' } }],
   });
 });
 
 it('skips the blank back of a sheet', async () => {
-  const { importFiles, drawSheet } = await createImportFixture();
-  const front = drawSheet();
-  const back = { ...front, pixels: front.pixels.map(() => 250) };
-  expect(
-    await importFiles([buildPickedFile('duplex.pdf', await buildScannedPdf([front, back]))]),
-  ).toMatchObject({
+  const { importFiles, buildDuplexScan } = await createImportFixture();
+  expect(await importFiles([await buildDuplexScan()])).toMatchObject({
     pageCounts: { saved: 1, blank: 1 },
     rejects: [],
   });
@@ -64,9 +65,9 @@ it('skips the blank back of a sheet', async () => {
 it.each(['broken.pdf', 'broken.jpg'])(
   'refuses the corrupt file %s by name, and goes on',
   async fileName => {
-    const { importFiles, buildPile } = await createImportFixture();
+    const { importFiles, buildBatch } = await createImportFixture();
     expect(
-      await importFiles([buildPickedFile(fileName, CORRUPT_BYTES), await buildPile()]),
+      await importFiles([buildPickedFile(fileName, CORRUPT_BYTES), await buildBatch()]),
     ).toMatchObject({
       pageCounts: { saved: 3 },
       rejects: [{ fileName, pageNumber: null, refusal: { cause: 'unreadable-file' } }],
@@ -86,23 +87,31 @@ it('refuses another exam’s sheet with that exam’s name', async () => {
 });
 
 it('keeps the sheets that were saved before it was cancelled', async () => {
-  const { importFiles, buildPile, loadExam } = await createImportFixture();
-  await importFiles([await buildPile()], 2);
+  const { importFiles, buildBatch, loadExam } = await createImportFixture();
+  await importFiles([await buildBatch()], 2);
   expect((await loadExam()).results).toHaveLength(2);
 });
 
 it('adds nothing twice when a file is imported again', async () => {
-  const { importFiles, buildPile } = await createImportFixture();
-  const pile = await buildPile();
-  await importFiles([pile], 2);
-  expect((await importFiles([pile])).pageCounts).toEqual({ saved: 1, duplicate: 2, blank: 0 });
+  const { importFiles, buildBatch } = await createImportFixture();
+  const batch = await buildBatch();
+  await importFiles([batch], 2);
+  expect((await importFiles([batch])).pageCounts).toEqual({ saved: 1, duplicate: 2, blank: 0 });
 });
 
 it('reports the free limit before it saves anything', async () => {
-  const { workspace, importFiles, buildPile } = await createImportFixture({ plan: FREE_PLAN });
+  const { workspace, importFiles, buildBatch } = await createImportFixture({ plan: FREE_PLAN });
   await workspace.runTransaction(transaction => transaction.countScannedSheets(98));
-  await expect(importFiles([await buildPile()])).rejects.toBeInstanceOf(PlanLimitError);
+  await expect(importFiles([await buildBatch()])).rejects.toBeInstanceOf(PlanLimitError);
   expect(await workspace.countRecords('sheetResult')).toBe(0);
+});
+
+it('does not count blank backs against the free limit', async () => {
+  const { workspace, importFiles, buildDuplexScan } = await createImportFixture({
+    plan: FREE_PLAN,
+  });
+  await workspace.runTransaction(transaction => transaction.countScannedSheets(99));
+  expect((await importFiles([await buildDuplexScan()])).pageCounts.saved).toBe(1);
 });
 
 it('refuses more than 1,000 pages, and releases every file', async () => {
