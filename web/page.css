@@ -78,3 +78,7 @@ body {
   scrollbar-color: var(--outline) transparent;
   scrollbar-width: thin;
 }
+
+div:has(> .list-cell) {
+  reading-flow: source-order;
+}

@@ -8,11 +8,6 @@ import type { ItemTally } from '../domain/accreditation/tallyOutcomePoints';
 import { formatRatio, type Locale, NO_VALUE } from './describeItemAnalysis';
 import { formatPercent } from './formatNumbers';
 
-/** Has one decimal, so that 69.6% does not read as a target of 70% that was missed. */
-export function formatPreciseRatio(ratio: number | null, { language }: Locale): string {
-  return ratio === null ? NO_VALUE : formatPercent(ratio, language, 1);
-}
-
 /** The values for the `students` and `score` placeholders of a message. */
 export function formatTarget(target: AttainmentTarget, { language }: Locale) {
   return {
@@ -40,7 +35,7 @@ export function describeReach(attainment: Attainment, locale: Locale): string {
   const { studentCount, reachedRatio } = attainment;
   return locale.t('accreditation.reach', {
     count: studentCount,
-    share: formatPreciseRatio(reachedRatio, locale),
+    share: formatRatio(reachedRatio, locale.language),
   });
 }
 

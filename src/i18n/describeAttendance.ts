@@ -2,16 +2,11 @@ import type { TFunction } from 'i18next';
 import type { Register, RegisterRow } from '../domain/attendance/register';
 import type { Turnout } from '../domain/attendance/sessionEntries';
 import type { Language } from '../domain/common/language';
-import { formatPercent } from './formatNumbers';
+import { formatRatio } from './describeItemAnalysis';
 
 interface Locale {
   t: TFunction;
   language: Language;
-}
-
-/** Keeps one decimal, so that a rate just under the minimum is not shown as equal to it. */
-export function formatRate(ratio: number | null, language: Language): string {
-  return ratio === null ? '–' : formatPercent(ratio, language, 1);
 }
 
 /** Without a roster nobody is known to be absent, so no total is given. */
@@ -26,7 +21,7 @@ export function describeRegisterRow({ rate }: RegisterRow, { t, language }: Loca
   return t(rate.isUnderMinimum ? 'attendance.register.rowUnder' : 'attendance.register.row', {
     present: rate.presentCount,
     total: rate.sessionCount,
-    rate: formatRate(rate.ratio, language),
+    rate: formatRatio(rate.ratio, language),
   });
 }
 
@@ -40,7 +35,7 @@ export function listRegisterFigures(
       value: String(sessions.length),
       label: t('attendance.register.sessions', { count: sessions.length }),
     },
-    { value: formatRate(meanRatio, language), label: t('attendance.register.average') },
+    { value: formatRatio(meanRatio, language), label: t('attendance.register.average') },
     { value: String(underMinimumCount), label: t('attendance.register.underMinimum') },
   ];
 }

@@ -28,8 +28,9 @@ export interface Figure {
   isPhrase?: boolean;
 }
 
+/** For scores, attainment and attendance. One decimal keeps 69.6% from reading as a target of 70%. */
 export function formatRatio(ratio: number | null, language: Language): string {
-  return ratio === null ? NO_VALUE : formatPercent(ratio, language);
+  return ratio === null ? NO_VALUE : formatPercent(ratio, language, 1);
 }
 
 /** Shows a third decimal where two would round a figure onto a flag's threshold: 0.902. */

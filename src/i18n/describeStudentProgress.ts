@@ -4,7 +4,6 @@ import type { Standing, StudentIdentity } from '../domain/analysis/rankExam';
 import { getScoreRatio } from '../domain/analysis/ranking';
 import { isOverallProvisional, type StudentProgress } from '../domain/analysis/studentProgress';
 import { type Figure, formatRatio, type Locale, NO_VALUE } from './describeItemAnalysis';
-import { formatPercent } from './formatNumbers';
 
 export function getStudentName({ student, studentNumber }: StudentIdentity, { t }: Locale): string {
   return student?.name ?? (studentNumber || t('grading.noNumber'));
@@ -13,7 +12,7 @@ export function getStudentName({ student, studentNumber }: StudentIdentity, { t 
 /** The score as a percentage, or the word for why there is none. */
 export function formatStanding(standing: Standing, { t, language }: Locale): string {
   return standing.status === 'graded'
-    ? formatPercent(getScoreRatio(standing.score), language)
+    ? formatRatio(getScoreRatio(standing.score), language)
     : t(`analysis.standings.${standing.status}`);
 }
 
@@ -25,7 +24,7 @@ export function describeStatus(standing: Standing, { t }: Locale): string {
 }
 
 export function formatOverall({ overallRatio }: StudentProgress, { language }: Locale): string {
-  return overallRatio === null ? NO_VALUE : formatPercent(overallRatio, language, 1);
+  return formatRatio(overallRatio, language);
 }
 
 export function describeConcerns({ concerns }: StudentProgress, { t }: Locale): string {
@@ -34,12 +33,10 @@ export function describeConcerns({ concerns }: StudentProgress, { t }: Locale): 
 
 function describeAttendance({ attendance }: StudentProgress, { t, language }: Locale): Figure {
   const label = t('analysis.student.attendance');
-  if (!attendance || attendance.ratio === null) {
-    return { label, value: t('analysis.student.noSessions'), isPhrase: true };
-  }
+  if (!attendance || attendance.ratio === null) return { label, value: NO_VALUE };
   return {
     label: `${label} ${attendance.presentCount}/${attendance.sessionCount}`,
-    value: formatPercent(attendance.ratio, language),
+    value: formatRatio(attendance.ratio, language),
   };
 }
 
@@ -79,7 +76,7 @@ export function listStudentOutcomeBars(
       key: id,
       label: `${code} · ${text}`,
       ratio,
-      valueText: formatPercent(ratio, language),
+      valueText: formatRatio(ratio, language),
       markerRatio: attainment.ratio ?? undefined,
       caption: t('analysis.student.classFigure', {
         value: formatRatio(attainment.ratio, language),

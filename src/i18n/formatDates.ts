@@ -8,7 +8,7 @@ export function formatDay(date: number | string, language: Language): string {
 }
 
 export function formatClockTime(timestamp: number, language: Language): string {
-  return moment(timestamp).locale(language).format('LT');
+  return moment(timestamp).locale(language).format('HH:mm');
 }
 
 export function formatDayAndTime(timestamp: number, language: Language): string {

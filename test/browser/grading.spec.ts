@@ -56,7 +56,7 @@ test('flow: class of sheets', async ({ page }) => {
     /^Booklet B 9 right · most likely/,
   );
   await clickButton(page, 'Next sheet');
-  await chooseInGroup(page, '20240193 is not on the roster', /^Nell Varrow/);
+  await chooseInGroup(page, '20240193 is not on the class list', /^Nell Varrow/);
   await clickButton(page, 'Next sheet');
   await clickButton(
     page.getByRole('group', { name: 'Sheet 2', exact: true }),

@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { usePageLayout } from '../Page/pageLayout';
 import { PageColumn } from '../PageColumn';
+import { OrderedCell } from './OrderedCell';
 
 interface PageListProps<Item> {
   items: readonly Item[];
@@ -31,6 +33,7 @@ export function PageList<Item>({
       tabIndex={0}
       data={items}
       keyExtractor={getKey}
+      CellRendererComponent={Platform.OS === 'web' ? OrderedCell : undefined}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (

@@ -1,3 +1,4 @@
+import { formatRatio } from '../../i18n/describeItemAnalysis';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RatioBar } from '../../components/BarChart/RatioBar';
@@ -5,7 +6,7 @@ import { Card } from '../../components/Card';
 import type { Attainment } from '../../domain/accreditation/attainment';
 import type { AttainmentTarget } from '../../domain/accreditation/attainmentTarget';
 import { useLocale } from '../../hooks/useLocale';
-import { describeReach, formatPreciseRatio, formatTarget } from '../../i18n/describeAttainment';
+import { describeReach, formatTarget } from '../../i18n/describeAttainment';
 import { AttainmentTag } from './AttainmentRow';
 
 interface AttainmentCardProps {
@@ -25,7 +26,7 @@ export function AttainmentCard({ attainment, target, explanation }: AttainmentCa
       <View className="flex-row items-center justify-between gap-3">
         {ratio !== null && (
           <View className="flex-1">
-            <AppText variant="display">{formatPreciseRatio(ratio, locale)}</AppText>
+            <AppText variant="display">{formatRatio(ratio, locale.language)}</AppText>
             <AppText variant="small" color="muted">
               {explanation}
             </AppText>

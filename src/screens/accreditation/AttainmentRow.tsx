@@ -55,7 +55,7 @@ export function AttainmentRow({ attainment, caption, onPress }: AttainmentRowPro
       <View className="flex-1">
         <RatioBar ratio={ratio ?? 0} />
       </View>
-      <AppText variant="label" className="min-w-11 text-right">
+      <AppText variant="label" className="min-w-14 text-right">
         {formatRatio(ratio, locale.language)}
       </AppText>
     </View>

@@ -1,3 +1,4 @@
+import { formatRatio } from '../../i18n/describeItemAnalysis';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -24,7 +25,7 @@ import type { ItemTally } from '../../domain/accreditation/tallyOutcomePoints';
 import { useLearningAttainment } from '../../hooks/queries/accreditation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
-import { formatPercent, formatPoints } from '../../i18n/formatNumbers';
+import { formatPoints } from '../../i18n/formatNumbers';
 import type { ScreenProps } from '../../navigation/params';
 import { LearningOutcomeDialog } from '../outcomes/LearningOutcomeDialog';
 import { AddEvidenceButtons } from './AddEvidenceButtons';
@@ -58,7 +59,7 @@ function QuestionCard({ tally }: { tally: ItemTally }) {
               possible: formatPoints(tally.possiblePoints, language),
             })}
           </AppText>
-          <AppText variant="label">{formatPercent(ratio, language)}</AppText>
+          <AppText variant="label">{formatRatio(ratio, language)}</AppText>
         </View>
       </Touchable>
     </Card>

@@ -1,3 +1,4 @@
+import { formatRatio } from '../../i18n/describeItemAnalysis';
 import { AppText } from '../../components/AppText';
 import { DetailPage } from '../../components/DetailPage';
 import { Notice } from '../../components/Notice';
@@ -12,7 +13,6 @@ import {
 import { useProgramAttainment } from '../../hooks/queries/accreditation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
-import { formatPreciseRatio } from '../../i18n/describeAttainment';
 import type { ScreenProps } from '../../navigation/params';
 import { AttainmentCard } from './AttainmentCard';
 import { AttainmentRow } from './AttainmentRow';
@@ -36,7 +36,7 @@ function CourseContribution({ accreditation, programOutcomeId }: CourseContribut
       <SectionHeading
         title={`${code} · ${term}`}
         trailing={
-          <AppText variant="label">{formatPreciseRatio(courseAttainment.ratio, locale)}</AppText>
+          <AppText variant="label">{formatRatio(courseAttainment.ratio, locale.language)}</AppText>
         }
       />
       <RowGroup>

@@ -17,7 +17,8 @@ import type { Course } from '../../domain/course/records';
 import { useCourseAttendance } from '../../hooks/queries/attendance';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
-import { describeTurnout, formatRate } from '../../i18n/describeAttendance';
+import { describeTurnout } from '../../i18n/describeAttendance';
+import { formatRatio } from '../../i18n/describeItemAnalysis';
 import { formatDayAndTime } from '../../i18n/formatDates';
 import type { CourseAttendance } from '../../services/attendance/loadAttendance';
 import { StartCard } from './StartCard';
@@ -54,7 +55,7 @@ function SessionHistory({ course, roster, sessions, register }: CourseAttendance
         icon={ClipboardList}
         title={t('attendance.register.title')}
         subtitle={t('attendance.register.summary', {
-          rate: formatRate(register.meanRatio, language),
+          rate: formatRatio(register.meanRatio, language),
         })}
         onPress={() => navigation.navigate('AttendanceRegister', { courseId: course.id })}
       >

@@ -114,7 +114,7 @@ function ReviewQueue({ gradedExam }: { gradedExam: GradedExam }) {
         title={
           skippedCount > 0
             ? t('grading.review.remaining', { count: skippedCount })
-            : t('grading.review.emptyTitle')
+            : t(visitedIds.length > 0 ? 'grading.review.allReviewed' : 'grading.review.emptyTitle')
         }
         message={t(
           skippedCount > 0 ? 'grading.review.skippedMessage' : 'grading.review.emptyMessage',

@@ -7,7 +7,8 @@ import type { AttendanceSession } from '../../../domain/attendance/records';
 import type { RegisterRow } from '../../../domain/attendance/register';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useLocale } from '../../../hooks/useLocale';
-import { describeRegisterRow, formatRate } from '../../../i18n/describeAttendance';
+import { describeRegisterRow } from '../../../i18n/describeAttendance';
+import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import { StatusCell } from './StatusCell';
 
 interface RegisterRowViewProps {
@@ -45,7 +46,7 @@ export function RegisterRowView({ row, sessions, onPress }: RegisterRowViewProps
           <View className="flex-row items-center gap-1">
             {rate.isUnderMinimum && <Icon icon={TriangleAlert} size={16} color="bad" />}
             <AppText variant="label" color={rate.isUnderMinimum ? 'bad' : 'ink'}>
-              {formatRate(rate.ratio, locale.language)}
+              {formatRatio(rate.ratio, locale.language)}
             </AppText>
           </View>
           <AppText variant="caption" color="muted">

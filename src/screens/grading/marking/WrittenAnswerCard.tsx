@@ -9,15 +9,17 @@ import { describeResult } from '../sheet/describeResult';
 import { WrittenAnswerCrop } from '../sheet/SheetCrop';
 import { MarkButtons } from './MarkButtons';
 
+/** Slightly taller than a sheet's write-in box. */
+const CROP_ASPECT_RATIO = 4.75;
+
 export function WrittenAnswerCard({ answer }: { answer: WrittenAnswer }) {
   const { t } = useLocale();
   const isWide = useIsWideLayout();
   const editResult = useEditResult();
   const { gradedResult, answerIndex } = answer;
   const { id: resultId, pages } = gradedResult.result;
-  const { data: pictures } = useSheetPictures(
-    pages.filter(page => page.answerIndexes.includes(answerIndex)),
-  );
+  const answerPages = pages.filter(page => page.answerIndexes.includes(answerIndex));
+  const { data: pictures } = useSheetPictures(answerPages);
   const { title } = describeResult(gradedResult, t);
 
   return (
@@ -26,7 +28,15 @@ export function WrittenAnswerCard({ answer }: { answer: WrittenAnswer }) {
         <AppText variant="smallStrong" color="muted" numberOfLines={1}>
           {pictures?.length === 0 ? `${title} · ${t('grading.marking.noPicture')}` : title}
         </AppText>
-        <WrittenAnswerCrop pictures={pictures ?? []} answerIndex={answerIndex} />
+        {answerPages.length > 0 && (
+          // A fixed frame, so that the buttons do not move under a finger when the picture loads.
+          <View
+            className="w-full max-w-[460px] justify-center"
+            style={{ aspectRatio: CROP_ASPECT_RATIO }}
+          >
+            <WrittenAnswerCrop pictures={pictures ?? []} answerIndex={answerIndex} />
+          </View>
+        )}
       </View>
       <View className={isWide ? 'w-[340px]' : 'w-full'}>
         <MarkButtons

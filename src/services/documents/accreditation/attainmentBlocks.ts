@@ -1,9 +1,10 @@
+import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import type { Attainment } from '../../../domain/accreditation/attainment';
 import type {
   AttainmentStatus,
   AttainmentTarget,
 } from '../../../domain/accreditation/attainmentTarget';
-import { formatPreciseRatio, formatTarget } from '../../../i18n/describeAttainment';
+import { formatTarget } from '../../../i18n/describeAttainment';
 import type { DocumentContext } from '../documentContext';
 import type { ReportBar, ReportBlock, ReportCell, ReportTone } from '../report/types';
 
@@ -71,11 +72,11 @@ function buildAttainmentTable(
     ],
     rows: attainments.map(attainment => {
       const { outcome, ratio, studentCount, reachedCount, reachedRatio } = attainment;
-      const share = formatPreciseRatio(reachedRatio, context);
+      const share = formatRatio(reachedRatio, context.language);
       return [
         createBoldCell(outcome.code),
         outcome.text,
-        formatPreciseRatio(ratio, context),
+        formatRatio(ratio, context.language),
         String(studentCount),
         reachedRatio === null ? share : `${reachedCount} (${share})`,
         createStatusCell(context, attainment),
@@ -99,7 +100,7 @@ export function buildAttainmentBlocks(
   const createBar = (label: string, ratio: number | null): ReportBar => ({
     label,
     ratio: ratio ?? 0,
-    valueText: formatPreciseRatio(ratio, context),
+    valueText: formatRatio(ratio, context.language),
   });
   const reachBars = assessed.map(({ outcome, reachedRatio, status }) => ({
     ...createBar(outcome.code, reachedRatio),

@@ -1,10 +1,10 @@
+import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import {
   type CourseAccreditation,
   findAccreditationGaps,
   listMappedAttainments,
 } from '../../../domain/accreditation/courseAccreditation';
 import { describeGap, listSummaryFigures } from '../../../i18n/describeAttainment';
-import { formatPercent } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
 import { buildReportPdf } from '../report/buildReportPdf';
 import type { ReportBlock } from '../report/types';
@@ -36,7 +36,7 @@ function buildOverviewBlocks(
   const attendance =
     attendanceRatio === null
       ? t('accreditation.pdf.noAttendance')
-      : formatPercent(attendanceRatio, language);
+      : formatRatio(attendanceRatio, language);
   const evidenceFigure = {
     value: String(evidence.length),
     label: t('accreditation.figures.evidence', { count: evidence.length }),

@@ -1,13 +1,10 @@
+import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import {
   findAccreditationGaps,
   listMappedAttainments,
   type ProgramAccreditation,
 } from '../../../domain/accreditation/courseAccreditation';
-import {
-  describeGap,
-  formatPreciseRatio,
-  listSummaryFigures,
-} from '../../../i18n/describeAttainment';
+import { describeGap, listSummaryFigures } from '../../../i18n/describeAttainment';
 import type { DocumentContext } from '../documentContext';
 import { buildReportPdf } from '../report/buildReportPdf';
 import type { ReportBlock } from '../report/types';
@@ -66,7 +63,7 @@ function buildContributionBlocks(
             .map(({ attainment, weight }) => `${attainment.outcome.code} (${weight})`)
             .join(', '),
           String(studentCount),
-          formatPreciseRatio(ratio, context),
+          formatRatio(ratio, context.language),
         ]),
     ),
   );

@@ -1,7 +1,8 @@
+import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import type { CourseAccreditation } from '../../../domain/accreditation/courseAccreditation';
 import type { ItemTally } from '../../../domain/accreditation/tallyOutcomePoints';
 import { createRange, groupBy, sumBy } from '../../../domain/common/collections';
-import { describeItemSource, formatPreciseRatio } from '../../../i18n/describeAttainment';
+import { describeItemSource } from '../../../i18n/describeAttainment';
 import { formatPoints } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
 import type { ReportBlock } from '../report/types';
@@ -60,7 +61,7 @@ export function buildMeasurementBlocks(
         describeItemSource(tallies[0], context),
         numbers.join(', '),
         formatPoints(points, language),
-        formatPreciseRatio(earnedPoints / possiblePoints, context),
+        formatRatio(earnedPoints / possiblePoints, context.language),
       ];
     });
   });

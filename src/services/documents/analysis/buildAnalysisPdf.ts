@@ -7,11 +7,10 @@ import {
   listReliabilityFigures,
   listSpreadFigures,
 } from '../../../i18n/describeExamAnalysis';
-import type { Locale } from '../../../i18n/describeItemAnalysis';
+import { formatRatio, type Locale } from '../../../i18n/describeItemAnalysis';
 import { describeStatus } from '../../../i18n/describeStudentProgress';
 import { formatScore } from '../../../i18n/formatAnswers';
 import { formatDay } from '../../../i18n/formatDates';
-import { formatPercent } from '../../../i18n/formatNumbers';
 import type { ExamReport } from '../../analysis/examReport';
 import type { DocumentContext } from '../documentContext';
 import { buildReportPdf } from '../report/buildReportPdf';
@@ -116,7 +115,7 @@ export function buildRankingPdf(context: DocumentContext, report: ExamReport) {
     student?.name ?? '',
     result.booklet ?? '',
     { text: formatScore(score, language), isBold: true },
-    formatPercent(getScoreRatio(score), language),
+    formatRatio(getScoreRatio(score), language),
   ]);
   return buildReportPdf(context, {
     title: t('analysis.ranking.title', { name: report.gradedExam.exam.name }),

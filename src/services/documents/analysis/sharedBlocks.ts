@@ -1,7 +1,6 @@
 import type { LearningAttainment } from '../../../domain/accreditation/attainment';
 import type { Course } from '../../../domain/course/records';
-import type { Locale } from '../../../i18n/describeItemAnalysis';
-import { formatPercent } from '../../../i18n/formatNumbers';
+import { formatRatio, type Locale } from '../../../i18n/describeItemAnalysis';
 import type { en } from '../../../locales/en';
 import type { ReportBlock, ReportCell, ReportColumn } from '../report/types';
 
@@ -40,7 +39,7 @@ export function buildOutcomeSection(
   const bars = attainments.flatMap(({ outcome: { code, text }, ratio }) =>
     ratio === null
       ? []
-      : { label: `${code} · ${text}`, ratio, valueText: formatPercent(ratio, language) },
+      : { label: `${code} · ${text}`, ratio, valueText: formatRatio(ratio, language) },
   );
   if (bars.length === 0) return [];
   return [

@@ -3,7 +3,8 @@ import { ATTENDANCE_STATUSES } from '../../../domain/attendance/records';
 import type { Register, RegisterRow } from '../../../domain/attendance/register';
 import { createRange } from '../../../domain/common/collections';
 import type { Course } from '../../../domain/course/records';
-import { formatRate, listRegisterFigures } from '../../../i18n/describeAttendance';
+import { listRegisterFigures } from '../../../i18n/describeAttendance';
+import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import { formatDayAndTime } from '../../../i18n/formatDates';
 import type { DocumentContext } from '../documentContext';
 import type { Report, ReportBlock, ReportCell, ReportColumn } from '../report/types';
@@ -33,7 +34,7 @@ function buildStudentTable(
     rows: rows.map(row => {
       const { presentCount, sessionCount, ratio } = row.rate;
       const style = row.rate.isUnderMinimum ? ({ isBold: true, tone: 'bad' } as const) : {};
-      const rateCell = { text: formatRate(ratio, language), ...style };
+      const rateCell = { text: formatRatio(ratio, language), ...style };
       return [row.number, row.name, ...listCells(row), `${presentCount}/${sessionCount}`, rateCell];
     }),
   };
