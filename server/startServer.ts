@@ -9,6 +9,8 @@ import type { StopFunction } from './context';
 const PURGE_INTERVAL_MS = 5 * MINUTE_MS;
 /** A lecture hall connects all at once; Node's default queue of 511 would drop connections. */
 const CONNECTION_BACKLOG = 4096;
+/** Longer than the 60 s for which proxies commonly reuse an idle connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   port: number;
@@ -28,7 +30,10 @@ export async function startServer(
   app: ServerApp,
   { host, port }: { host: string; port: number },
 ): Promise<RunningServer> {
-  const httpServer = createServer(getRequestListener(app.hono.fetch));
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener(app.hono.fetch),
+  );
   httpServer.listen({ host, port, backlog: CONNECTION_BACKLOG });
   await once(httpServer, 'listening');
 

@@ -21,9 +21,18 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
+const statementNamesBySql = new Map<string, string>();
+
+/** Names `sql`, so that PostgreSQL parses and plans it once for each connection. */
+function toPreparedStatement(sql: string, values?: unknown[]): pg.QueryConfig {
+  const name = statementNamesBySql.get(sql) ?? `statement_${statementNamesBySql.size}`;
+  statementNamesBySql.set(sql, name);
+  return { name, text: sql, values };
+}
+
 function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
   const queryRows: Queryable['queryRows'] = async (schema, sql, parameters) => {
-    const { rows } = await client.query(sql, parameters);
+    const { rows } = await client.query(toPreparedStatement(sql, parameters));
     return rows.map(row => schema.parse(row));
   };
   return {
@@ -39,7 +48,7 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
       return rows[0];
     },
     async execute(sql, parameters) {
-      const { rowCount } = await client.query(sql, parameters);
+      const { rowCount } = await client.query(toPreparedStatement(sql, parameters));
       return rowCount ?? 0;
     },
   };

@@ -4,6 +4,8 @@ import { planSchema } from '../../../src/domain/plan/plan';
 import type { Database } from '../../database/database';
 import type { AuthStore } from './store';
 
+const ACCOUNT_COLUMNS = 'id, address, plan_tier, plan_expires_at';
+
 const accountRow = z
   .object({
     id: z.string(),
@@ -45,12 +47,14 @@ export function createSqlAuthStore(db: Database): AuthStore {
       db.queryOne(
         accountRow,
         `INSERT INTO accounts (address) VALUES ($1)
-         ON CONFLICT (address) DO UPDATE SET address = $1 RETURNING *`,
+         ON CONFLICT (address) DO UPDATE SET address = $1 RETURNING ${ACCOUNT_COLUMNS}`,
         [address],
       ),
 
     findAccount: accountId =>
-      db.queryOptional(accountRow, 'SELECT * FROM accounts WHERE id = $1', [accountId]),
+      db.queryOptional(accountRow, `SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE id = $1`, [
+        accountId,
+      ]),
 
     async createSession(accountId, tokenHash, expiresAt) {
       await db.execute(
