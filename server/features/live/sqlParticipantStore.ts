@@ -7,6 +7,7 @@ import type { LiveStore, Participant } from './store';
 const UNIQUE_VIOLATION = '23505';
 
 const studentStateRow = rulesRow.extend({
+  digest: z.string(),
   hasEnded: z.boolean(),
   rosterSize: z.number(),
   responseCount: z.number(),
@@ -28,7 +29,8 @@ export function createSqlParticipantStore(db: Database) {
     findStudentState: ({ sessionId, deviceId }) =>
       db.queryOptional(
         studentStateRow,
-        `SELECT ${RULES_COLUMNS}, ended_at IS NOT NULL AS "hasEnded", roster_size AS "rosterSize",
+        `SELECT ${RULES_COLUMNS}, digest,
+           ended_at IS NOT NULL AS "hasEnded", roster_size AS "rosterSize",
            response_count AS "responseCount", average_points AS "averagePoints",
            to_json(participant) AS participant
          FROM live_activities activity

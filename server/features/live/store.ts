@@ -30,6 +30,7 @@ export interface Participant extends RosterEntry {
 
 /** Everything that a student's request needs, which is read in one query. */
 export interface StudentState extends ActivityRules {
+  digest: string;
   hasEnded: boolean;
   rosterSize: number;
   responseCount: number;

@@ -1,6 +1,7 @@
+import { LRUCache } from 'lru-cache';
 import { classroomRefusals } from '../../../src/contract/classroom';
 import { liveRefusals } from '../../../src/contract/live';
-import type { StudentStatus } from '../../../src/contract/liveSchemas';
+import type { Prompt, StudentStatus } from '../../../src/contract/liveSchemas';
 import { commonRefusals } from '../../../src/contract/refusal';
 import type { RosterEntry } from '../../../src/domain/course/roster';
 import { normalizeStudentNumber } from '../../../src/domain/course/studentNumber';
@@ -14,11 +15,23 @@ import { tryCountDevice } from '../classroom/tryCountDevice';
 import { areScoresVisible } from './scoreVisibility';
 import type { LiveStore, Participant, StudentState } from './store';
 
+const MAX_CACHED_ACTIVITIES = 20;
+
 export function createStudentActions(
   { clock, rateLimiter }: ServerContext,
   classroom: Classroom,
   store: LiveStore,
 ) {
+  // Prompts are large, every student reads them, and they never change under one digest.
+  const promptCache = new LRUCache<string, Prompt[]>({ max: MAX_CACHED_ACTIVITIES });
+
+  async function loadPrompts({ sessionId }: JoinedDevice, { digest }: StudentState) {
+    const cacheKey = `${sessionId}:${digest}`;
+    const prompts = promptCache.get(cacheKey) ?? (await store.listPrompts(sessionId));
+    promptCache.set(cacheKey, prompts);
+    return prompts;
+  }
+
   function toStatus({ sessionId }: JoinedDevice, state: StudentState): StudentStatus {
     const { kind, hasEnded, participant, responseCount, averagePoints } = state;
     const submission = participant?.submission;
@@ -67,7 +80,7 @@ export function createStudentActions(
       throw new RefusalError(liveRefusals.numberUsed);
     }
     classroom.notifyAudiences(device.sessionId, 'staff');
-    const prompts = await store.listPrompts(device.sessionId);
+    const prompts = await loadPrompts(device, state);
     return { ...toStatus(device, state), identity, prompts };
   }
 
@@ -103,8 +116,7 @@ export function createStudentActions(
   }
 
   async function listPrompts(device: JoinedDevice) {
-    await loadJoinedState(device);
-    return store.listPrompts(device.sessionId);
+    return loadPrompts(device, await loadJoinedState(device));
   }
 
   async function getPicture(device: JoinedDevice, fileId: string): Promise<string> {
