@@ -82,3 +82,9 @@ body {
 div:has(> .list-cell) {
   reading-flow: source-order;
 }
+
+/* Without a gap, the focus ring disappears into a black button. */
+:is(button, [role='tab'], [role='radio']):focus-visible {
+  outline-offset: 2px;
+  z-index: 1;
+}

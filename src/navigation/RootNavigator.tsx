@@ -4,6 +4,7 @@ import { type ComponentType, useMemo } from 'react';
 import { useBaseServices } from '../hooks/useBaseServices';
 import { useLocale } from '../hooks/useLocale';
 import { usePalette } from '../theme';
+import { getStackFromPath } from './getStackFromPath';
 import { InstructorTabs } from './InstructorTabs';
 import { navigationRef } from './navigationRef';
 import type { RootParams, RouteName } from './params';
@@ -22,6 +23,7 @@ function createLinking(serverUrl: string, isSignedIn: boolean): LinkingOptions<R
   const tabPaths = Object.fromEntries(TABS.map(({ name, path }) => [name, path]));
   return {
     prefixes: [serverUrl, 'marksheaf://'],
+    getStateFromPath: getStackFromPath,
     // `initialRouteName` puts a screen under one that is opened by URL, so that Back works.
     config: isSignedIn
       ? { initialRouteName: 'Tabs', screens: { Tabs: { screens: tabPaths }, ...paths } }
