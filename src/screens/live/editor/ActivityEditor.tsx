@@ -1,14 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { DetailPage } from '../../../components/DetailPage';
 import { Dock } from '../../../components/Dock';
 import { FormTextField } from '../../../components/FormTextField';
 import { PageScroll } from '../../../components/PageScroll';
-import { activityFormSchema, toActivityFormValues } from '../../../domain/live/activityForm';
 import { useSaveDraft, useStartActivity } from '../../../hooks/queries/live';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
@@ -17,6 +14,7 @@ import type { DraftInput } from '../../../services/live/activities';
 import { PromptItems } from './PromptItems';
 import { QuizItems } from './QuizItems';
 import { LanguageField, ScoreVisibilityField } from './SettingFields';
+import { useActivityForm } from './useActivityForm';
 
 export function ActivityEditor({ draft, actions }: { draft: DraftInput; actions?: ReactNode }) {
   const { t } = useLocale();
@@ -24,12 +22,12 @@ export function ActivityEditor({ draft, actions }: { draft: DraftInput; actions?
   const saveDraft = useSaveDraft();
   const startActivity = useStartActivity();
   const { kind } = draft.definition;
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(activityFormSchema),
-    // Starting saves the draft first, so the form is clean again after a start that failed.
-    values: toActivityFormValues(draft.definition),
-  });
-  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  // Starting saves the draft first, so the form is clean again after a start that failed.
+  const { control, isDirty, createSubmitHandler } = useActivityForm(
+    draft.definition,
+    startActivity.variables?.definition,
+  );
+  const { allowLeaving } = useUnsavedChangesGuard(isDirty);
 
   function closeEditor() {
     allowLeaving();
@@ -64,7 +62,7 @@ export function ActivityEditor({ draft, actions }: { draft: DraftInput; actions?
           label={t('live.editor.saveDraft')}
           isDisabled={startActivity.isPending}
           isLoading={saveDraft.isPending}
-          onPress={handleSubmit(definition =>
+          onPress={createSubmitHandler(definition =>
             saveDraft.mutate({ ...draft, definition }, { onSuccess: closeEditor }),
           )}
         />
@@ -74,7 +72,9 @@ export function ActivityEditor({ draft, actions }: { draft: DraftInput; actions?
           icon={Play}
           label={t('live.editor.start')}
           isLoading={startActivity.isPending}
-          onPress={handleSubmit(definition => startActivity.mutate({ ...draft, definition }))}
+          onPress={createSubmitHandler(definition =>
+            startActivity.mutate({ ...draft, definition }),
+          )}
         />
       </Dock>
     </DetailPage>
