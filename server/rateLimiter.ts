@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Clock } from '../src/domain/common/time';
 import type { Database } from './database/database';
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowMs: number;
 }

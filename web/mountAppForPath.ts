@@ -1,11 +1,11 @@
 import { parsePublicPath } from '../src/domain/classroom/links';
-import { tradeQrToken } from './tradeQrToken';
+import { exchangeQrToken } from './exchangeQrToken';
 
 /** Loads only the bundle that the current path needs. */
 export async function mountAppForPath(mountInstructorApp: () => Promise<void>): Promise<void> {
   const link = parsePublicPath(location.pathname);
   if (!link) return mountInstructorApp();
   if (link.page === 'show') return (await import('./mountProjectorApp')).mountProjectorApp(link);
-  const admission = await tradeQrToken(link.code);
+  const admission = await exchangeQrToken(link.code);
   return (await import('./mountStudentApp')).mountStudentApp(link, admission);
 }

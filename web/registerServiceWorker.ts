@@ -1,6 +1,6 @@
 /**
  * Caches the whole app, so that the instructor's pages reload offline. Student pages do not call
- * this, because a hall of phones would then download all of it.
+ * this, because every student device would then download all of it.
  */
 export function registerServiceWorker(): void {
   // Only a bundled build has a service worker, and the app works without one while online.

@@ -8,13 +8,17 @@ import { useAppServices } from '../../src/hooks/useAppServices';
 import { useFeedback } from '../../src/hooks/useFeedback';
 import type { ScreenProps } from '../../src/navigation/params';
 import type { SheetCameraProps } from '../../src/platform/types/scanning';
+import { BACKGROUND_LEVEL } from '../sheets/photographSheet';
 import type { SimulatedFrame } from './photographNextSheet';
 
 /** How long the desk is empty before the next sheet is laid down. */
 const SHEET_SWAP_MS = 1000;
-const DESK_LEVEL = 72;
-const DESK_COLOR = `rgb(${DESK_LEVEL}, ${DESK_LEVEL}, ${DESK_LEVEL})`;
-const EMPTY_DESK = { width: 480, height: 640, pixels: new Uint8Array(480 * 640).fill(DESK_LEVEL) };
+const DESK_COLOR = `rgb(${BACKGROUND_LEVEL}, ${BACKGROUND_LEVEL}, ${BACKGROUND_LEVEL})`;
+const EMPTY_DESK = {
+  width: 480,
+  height: 640,
+  pixels: new Uint8Array(480 * 640).fill(BACKGROUND_LEVEL),
+};
 
 /** Shows the open exam's unscanned sheets one after another. They go through the real reader. */
 export function SimulatedCamera({

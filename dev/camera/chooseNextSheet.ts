@@ -76,8 +76,8 @@ export function chooseNextSheet(
   });
   if (unsavedPages.length === 0 && skipCount === 0) return null;
 
-  const pile = unsavedPages.length > 0 ? unsavedPages : pages;
-  const { student, studentIndex, pageIndex } = pile[skipCount % pile.length];
+  const batch = unsavedPages.length > 0 ? unsavedPages : pages;
+  const { student, studentIndex, pageIndex } = batch[skipCount % batch.length];
   return {
     marks: fillSheet(gradedExam, layout, student, studentIndex),
     pageIndex,

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import type { RecordKind } from '../../src/domain/workspace/recordKinds';
 import { useAccountServices } from '../../src/hooks/useAccountServices';
 import { useAppServices } from '../../src/hooks/useAppServices';
-import { PretendClassBar } from './PretendClassBar';
-import { sendPretendAttendance } from './sendPretendAttendance';
-import { sendPretendClass } from './sendPretendClass';
+import { SimulatedClassBar } from './SimulatedClassBar';
+import { simulateAttendance } from './simulateAttendance';
+import { simulateParticipation } from './simulateParticipation';
 
 /** Not a useWorkspaceQuery, which works only inside a screen. */
 function useNewestRecords<Kind extends RecordKind>(kind: Kind) {
@@ -21,24 +21,24 @@ function useNewestRecords<Kind extends RecordKind>(kind: Kind) {
   return [...records].sort((first, second) => second.updatedAt - first.updatedAt);
 }
 
-/** Offers a pretend class for the newest running activity or open attendance session. */
+/** Offers a simulated class for the newest running activity or open attendance session. */
 export function ClassroomTools() {
   const services = useAppServices();
   const activity = useNewestRecords('liveActivity').find(({ state }) => state === 'running');
   const session = useNewestRecords('attendanceSession').find(({ endedAt }) => endedAt === null);
   if (session && session.updatedAt > (activity?.updatedAt ?? 0)) {
     return (
-      <PretendClassBar
+      <SimulatedClassBar
         subtitle="Scans the attendance code"
-        sendClass={workspace => sendPretendAttendance(services, workspace, session)}
+        runSimulation={workspace => simulateAttendance(services, workspace, session)}
       />
     );
   }
   if (!activity) return null;
   return (
-    <PretendClassBar
+    <SimulatedClassBar
       subtitle="Answers the running activity"
-      sendClass={workspace => sendPretendClass(services, workspace, activity)}
+      runSimulation={workspace => simulateParticipation(services, workspace, activity)}
     />
   );
 }

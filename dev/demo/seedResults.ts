@@ -16,7 +16,7 @@ const FULL_SCORER_COUNT = 2;
 const MIDTERM_ABSENTEE_INDEX = 17;
 const QUIZ_ABSENTEE_INDEXES = [17, 31];
 
-/** By index among those who sat the midterm. A slip in the number makes a second student missing. */
+/** By index among those who sat the midterm. An error in the number makes a second student missing. */
 const SHEET_FAULTS = new Map<number, (marks: SheetMarks) => Partial<SheetMarks>>([
   [4, ({ answers }) => ({ answers: addDoubtfulMarks(answers) })],
   [23, () => ({ booklet: null })],

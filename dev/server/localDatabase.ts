@@ -4,7 +4,7 @@ import pg from 'pg';
 export const MIGRATIONS_DIRECTORY = 'server/migrations';
 
 /** The PostgreSQL server on which development and tests create their own databases. */
-export function getMaintenanceUrl(): string {
+function getMaintenanceUrl(): string {
   const userName = encodeURIComponent(userInfo().username);
   return process.env.DATABASE_URL ?? `postgres://${userName}@localhost:5432/postgres`;
 }

@@ -4,7 +4,7 @@ import { computeHomography, listCorners, projectPoint } from '../../src/domain/s
 import type { Point } from '../../src/domain/sheet/layout';
 import { warpImage } from '../../src/domain/sheet/warpImage';
 
-const DESK_LEVEL = 72;
+export const BACKGROUND_LEVEL = 72;
 const FRAME_FILL = 0.9;
 /** In page heights. */
 const CAMERA_DISTANCE = 1.4;
@@ -41,5 +41,5 @@ export function photographSheet(
     ...projectPoint(frameToPage, x, y),
     gain: 0.88 + lightSlope.x * (x / width - 0.5) + lightSlope.y * (y / height - 0.5),
   });
-  return warpImage(page, { width, height }, mapPoint, DESK_LEVEL);
+  return warpImage(page, { width, height }, mapPoint, BACKGROUND_LEVEL);
 }

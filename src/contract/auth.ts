@@ -23,7 +23,7 @@ export const authRefusals = {
   }),
 };
 
-export const accountSchema = z.object({ id: z.uuid(), address: z.string(), plan: planSchema });
+const accountSchema = z.object({ id: z.uuid(), address: z.string(), plan: planSchema });
 export type Account = z.infer<typeof accountSchema>;
 
 export const credentialsSchema = z.object({

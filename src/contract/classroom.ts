@@ -90,7 +90,7 @@ const projectorStatusSchema = z.object({
 });
 
 export const classroomEndpoints = {
-  /** Trades a typed code or a QR token for a join token. */
+  /** Exchanges a typed code or a QR token for a join token. */
   admitStudent: defineEndpoint({
     method: 'POST',
     path: '/classroom/admissions',

@@ -5,7 +5,7 @@ export const API_PREFIX = '/api';
 
 /** The role that the bearer token must carry. */
 export type TokenRole = 'instructor' | 'student' | 'projector';
-export type Access = 'public' | TokenRole;
+type Access = 'public' | TokenRole;
 
 /** One call of the API. The client, the server and the in-memory backend derive from it. */
 export interface Endpoint {

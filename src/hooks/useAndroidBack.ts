@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is given, Android's Back calls it in place of leaving the screen. */
+/** While `onBack` is given, Android's Back calls it instead of leaving the screen. */
 export function useAndroidBack(onBack: (() => unknown) | undefined): void {
   const isEnabled = Platform.OS === 'android' && onBack !== undefined;
   const handleBack = useEffectEvent(() => onBack?.());

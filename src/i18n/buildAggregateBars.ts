@@ -1,13 +1,12 @@
-import type { TFunction } from 'i18next';
-import type { Language } from '../domain/common/language';
 import type { ItemAggregate } from '../domain/live/aggregateAnswers';
 import { formatFixed, formatNumber, formatPercent } from './formatNumbers';
+import type { Locale } from './types';
 
 /** The bars of one item, for a screen or a PDF. */
 export function buildAggregateBars(
   aggregate: ItemAggregate,
   optionLabels: readonly string[],
-  { t, language }: { t: TFunction; language: Language },
+  { t, language }: Locale,
 ): { label: string; ratio: number; valueText: string }[] {
   function buildCountBar(label: string, count: number) {
     const ratio = count / Math.max(1, aggregate.answeredCount);

@@ -3,9 +3,9 @@ import type { Points } from '../domain/common/points';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
 import type { GradedResult } from '../domain/grading/gradeExam';
 import type { AnswerStatus } from '../domain/grading/scoreResult';
-import { type Locale, NO_VALUE } from './describeItemAnalysis';
 import { formatBubbles, getBubbleLabels, listKeyBubbles } from './formatAnswers';
-import { formatPoints } from './formatNumbers';
+import { formatPoints, NO_VALUE } from './formatNumbers';
+import type { Locale } from './types';
 
 export interface AnswerDescription {
   questionNumber: number;

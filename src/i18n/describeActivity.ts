@@ -5,7 +5,10 @@ import type { ActivityItem } from '../domain/live/records';
 import { toPlainText } from '../domain/richText/toPlainText';
 
 /** Includes the two implicit options of a true/false question. */
-export function listOptionMarkups(item: ActivityItem, t: TFunction): string[] {
+export function listOptionMarkups(
+  item: Pick<ActivityItem, 'type' | 'options'>,
+  t: TFunction,
+): string[] {
   return item.type === 'tf' ? [t('common.true'), t('common.false')] : item.options;
 }
 

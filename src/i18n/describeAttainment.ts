@@ -5,8 +5,8 @@ import {
   summarizeAttainments,
 } from '../domain/accreditation/courseAccreditation';
 import type { ItemTally } from '../domain/accreditation/tallyOutcomePoints';
-import { formatRatio, type Locale, NO_VALUE } from './describeItemAnalysis';
-import { formatPercent } from './formatNumbers';
+import { formatPercent, formatRatio, NO_VALUE } from './formatNumbers';
+import type { Locale } from './types';
 
 /** The values for the `students` and `score` placeholders of a message. */
 export function formatTarget(target: AttainmentTarget, { language }: Locale) {

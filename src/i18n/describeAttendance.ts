@@ -1,13 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Register, RegisterRow } from '../domain/attendance/register';
 import type { Turnout } from '../domain/attendance/sessionEntries';
-import type { Language } from '../domain/common/language';
-import { formatRatio } from './describeItemAnalysis';
-
-interface Locale {
-  t: TFunction;
-  language: Language;
-}
+import { formatRatio } from './formatNumbers';
+import type { Locale } from './types';
 
 /** Without a roster nobody is known to be absent, so no total is given. */
 export function describeTurnout(turnout: Turnout, hasRoster: boolean, t: TFunction): string {

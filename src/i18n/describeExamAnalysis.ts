@@ -1,14 +1,9 @@
 import type { ExamAnalysis } from '../domain/analysis/analyzeExam';
 import type { VersionAnalysis } from '../domain/analysis/analyzeVersions';
-import type { Language } from '../domain/common/language';
-import { type Points, toDecimal } from '../domain/common/points';
-import type { Figure, Locale } from './describeItemAnalysis';
-import { formatFixed, formatNumber, formatPoints } from './formatNumbers';
-
-/** Formats a statistic of scores, such as their mean, to one decimal. */
-function formatMeanPoints(points: Points, language: Language): string {
-  return formatNumber(toDecimal(points), language);
-}
+import { toDecimal } from '../domain/common/points';
+import type { Figure } from './describeItemAnalysis';
+import { formatFixed, formatMeanPoints, formatPoints } from './formatNumbers';
+import type { Locale } from './types';
 
 export function describeReliability({ reliability }: VersionAnalysis, locale: Locale): Figure {
   const { t, language } = locale;

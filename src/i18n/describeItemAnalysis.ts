@@ -6,15 +6,8 @@ import type { ItemStatistics, Statistic } from '../domain/analysis/itemStatistic
 import type { Language } from '../domain/common/language';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
 import { formatBubbles } from './formatAnswers';
-import { formatFixed, formatPercent } from './formatNumbers';
-
-export interface Locale {
-  t: TFunction;
-  language: Language;
-}
-
-/** Stands for a figure that does not exist, where there is no room for its reason. */
-export const NO_VALUE = '–';
+import { formatFixed, NO_VALUE } from './formatNumbers';
+import type { Locale } from './types';
 
 const MAX_ROUNDING_ERROR = 0.005;
 
@@ -26,11 +19,6 @@ export interface Figure {
   note?: string;
   /** True when `value` is words, such as "not computable". */
   isPhrase?: boolean;
-}
-
-/** For scores, attainment and attendance. One decimal keeps 69.6% from reading as a target of 70%. */
-export function formatRatio(ratio: number | null, language: Language): string {
-  return ratio === null ? NO_VALUE : formatPercent(ratio, language, 1);
 }
 
 /** Shows a third decimal where two would round a figure onto a flag's threshold: 0.902. */

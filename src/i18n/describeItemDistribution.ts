@@ -4,12 +4,12 @@ import {
   type ItemStatistics,
   type Statistic,
 } from '../domain/analysis/itemStatistics';
-import { TRUE_OPTION_INDEX } from '../domain/common/optionLetters';
-import type { ExamItem } from '../domain/exam/records';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
-import { type Figure, formatRatio, formatStatistic, type Locale } from './describeItemAnalysis';
+import { listOptionMarkups } from './describeExam';
+import { type Figure, formatStatistic } from './describeItemAnalysis';
 import { getBubbleLabels } from './formatAnswers';
-import { formatPercent } from './formatNumbers';
+import { formatPercent, formatRatio } from './formatNumbers';
+import type { Locale } from './types';
 
 interface Response {
   label: string;
@@ -25,11 +25,6 @@ interface DistributionRow extends Omit<Response, 'getCount'> {
   valueText: string;
   /** The shares of the top and bottom groups. Null without D, or when nobody gave the answer. */
   groupText: string | null;
-}
-
-function getOptionMarkup(item: ExamItem, optionIndex: number, { t }: Locale): string {
-  if (item.type !== 'tf') return item.options[optionIndex] ?? '';
-  return t(optionIndex === TRUE_OPTION_INDEX ? 'common.true' : 'common.false');
 }
 
 function listResponses(entry: AnswerKeyEntry, all: AnswerTally, locale: Locale): Response[] {
@@ -48,7 +43,7 @@ function listResponses(entry: AnswerKeyEntry, all: AnswerTally, locale: Locale):
     const isKey = entry.acceptedOptionIndexes.includes(optionIndex);
     return {
       label: isKey ? t('analysis.item.keyOption', { letter }) : letter,
-      markup: getOptionMarkup(entry.item, optionIndex, locale),
+      markup: listOptionMarkups(entry.item, t)[optionIndex] ?? '',
       isKey,
       getCount: tally => tally.optionCounts[optionIndex],
     };

@@ -3,7 +3,9 @@ import type { ClassReport } from '../domain/analysis/classReport';
 import type { Standing, StudentIdentity } from '../domain/analysis/rankExam';
 import { getScoreRatio } from '../domain/analysis/ranking';
 import { isOverallProvisional, type StudentProgress } from '../domain/analysis/studentProgress';
-import { type Figure, formatRatio, type Locale, NO_VALUE } from './describeItemAnalysis';
+import type { Figure } from './describeItemAnalysis';
+import { formatRatio, NO_VALUE } from './formatNumbers';
+import type { Locale } from './types';
 
 export function getStudentName({ student, studentNumber }: StudentIdentity, { t }: Locale): string {
   return student?.name ?? (studentNumber || t('grading.noNumber'));
@@ -21,10 +23,6 @@ export function describeStatus(standing: Standing, { t }: Locale): string {
   if (standing.status !== 'incomplete') return t(`analysis.standings.${standing.status}`);
   const { incompleteReasons } = standing.score;
   return incompleteReasons.map(reason => t(`grading.reasons.${reason}`)).join(', ');
-}
-
-export function formatOverall({ overallRatio }: StudentProgress, { language }: Locale): string {
-  return formatRatio(overallRatio, language);
 }
 
 export function describeConcerns({ concerns }: StudentProgress, { t }: Locale): string {
@@ -46,7 +44,7 @@ export function listStudentFigures(report: ClassReport, progress: StudentProgres
   return [
     {
       label: t(`analysis.student.${overallLabel}`),
-      value: formatOverall(progress, locale),
+      value: formatRatio(progress.overallRatio, locale.language),
     },
     { label: t('analysis.class.average'), value: formatRatio(report.meanRatio, language) },
     describeAttendance(progress, locale),

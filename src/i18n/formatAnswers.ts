@@ -1,16 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { Language } from '../domain/common/language';
 import { OPTION_LETTERS } from '../domain/common/optionLetters';
 import type { ExamItem } from '../domain/exam/records';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
 import type { ResultChange, SheetAnswer } from '../domain/grading/records';
-import type { Score } from '../domain/grading/scoreResult';
-import { formatPoints } from './formatNumbers';
-
-interface Locale {
-  t: TFunction;
-  language: Language;
-}
+import { formatScore } from './formatNumbers';
+import type { Locale } from './types';
 
 /** Returns the labels of an item's bubbles, as the answer sheet prints them. */
 export function getBubbleLabels(item: ExamItem, t: TFunction): string[] {
@@ -41,13 +35,6 @@ export function formatAnswer(item: ExamItem, answer: SheetAnswer, { t, language 
   }
   if (answer.awardedPoints === null) return t('grading.status.pending');
   return formatScore({ points: answer.awardedPoints, maxPoints: item.points }, language);
-}
-
-export function formatScore(
-  score: Pick<Score, 'points' | 'maxPoints'>,
-  language: Language,
-): string {
-  return `${formatPoints(score.points, language)}/${formatPoints(score.maxPoints, language)}`;
 }
 
 /** `items` are in printed order. */

@@ -14,7 +14,3 @@ export function formatClockTime(timestamp: number, language: Language): string {
 export function formatDayAndTime(timestamp: number, language: Language): string {
   return `${formatDay(timestamp, language)}, ${formatClockTime(timestamp, language)}`;
 }
-
-export function formatTimeAgo(timestamp: number, now: number, language: Language): string {
-  return moment(timestamp).locale(language).from(now);
-}

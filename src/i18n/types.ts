@@ -1,4 +1,5 @@
-import type { ParseKeys } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
+import type { Language } from '../domain/common/language';
 import type { en } from '../locales/en';
 
 declare module 'i18next' {
@@ -8,3 +9,8 @@ declare module 'i18next' {
 }
 
 export type TranslationKey = ParseKeys;
+
+export interface Locale {
+  t: TFunction;
+  language: Language;
+}

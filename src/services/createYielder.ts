@@ -1,3 +1,5 @@
+import { waitForDelay } from '../domain/common/time';
+
 const MAX_BLOCKING_MS = 50;
 
 /**
@@ -8,7 +10,7 @@ export function createYielder(): () => Promise<boolean> {
   let lastYieldAt = 0;
   return async () => {
     if (Date.now() - lastYieldAt < MAX_BLOCKING_MS) return false;
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await waitForDelay(0);
     lastYieldAt = Date.now();
     return true;
   };

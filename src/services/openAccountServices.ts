@@ -1,7 +1,7 @@
 import type { Account } from '../contract/auth';
 import { systemClock } from '../domain/common/time';
 import { startAttendanceReminders } from './attendance/startAttendanceReminders';
-import { startClassroomUpkeep } from './classroom/startClassroomUpkeep';
+import { startSessionReconciliation } from './classroom/startSessionReconciliation';
 import type { DeviceServices } from './createDeviceServices';
 import { refreshPlan } from './plan/purchases';
 import { type DeviceSettingsService, loadDeviceSettings } from './settings/loadDeviceSettings';
@@ -56,7 +56,7 @@ async function startAccountServices(
   const onError = (error: unknown) => crashReporter?.reportError(error);
 
   const stopFunctions = [
-    startClassroomUpkeep({ workspace, session, platform }),
+    startSessionReconciliation({ workspace, session, platform }),
     sync.stop,
     appLock.stop,
     startPlanRefresh(services),

@@ -212,7 +212,7 @@ describeContract('attendance', target => {
   test.each([
     [119, true],
     [120, false],
-  ])('a session forgotten for %i minutes is open: %s', async (minutes, isOpen) => {
+  ])('a session left open for %i minutes is open: %s', async (minutes, isOpen) => {
     const session = await openSession();
     target.clock.advanceBy(minutes * MINUTE_MS);
     await target.purgeExpired();

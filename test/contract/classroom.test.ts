@@ -153,14 +153,14 @@ describeContract('ownership and retention', target => {
   test.each(sessionEndpoints)('another instructor cannot call %s', async (_name, endpoint) => {
     const quiz = await startQuiz(target, ['1']);
     const before = await quiz.getMonitor();
-    const stranger = await signInInstructor(target);
+    const otherInstructor = await signInInstructor(target);
     const body = { ...quiz.startInput, rosterHashes: [], number: '1', hiddenWords: [] };
     const input = {
       ...(endpoint.method === 'GET' ? { sessionId: quiz.sessionId } : body),
       fileId: 'picture',
       dataUri: 'data:image/png;base64,',
     };
-    await expect(stranger.callEndpoint(endpoint, input)).rejects.toMatchObject(NOT_FOUND);
+    await expect(otherInstructor.callEndpoint(endpoint, input)).rejects.toMatchObject(NOT_FOUND);
     expect(await quiz.getMonitor()).toEqual(before);
   });
 
@@ -181,7 +181,7 @@ describeContract('ownership and retention', target => {
     await expect(quiz.getMonitor()).rejects.toMatchObject(NOT_FOUND);
   });
 
-  test('a forgotten activity ends by itself, and is kept until its copy is confirmed', async () => {
+  test('an expired activity ends by itself, and is kept until its copy is confirmed', async () => {
     const quiz = await startQuiz(target);
     await purgeAfter(DAY_MS);
     await purgeAfter(20 * DAY_MS);

@@ -89,13 +89,13 @@ test('each submission that races the end is either counted or refused', async ()
 });
 
 test('killing a process loses no acknowledged answer', async () => {
-  const doomed = await startServerProcess(deployment);
-  onTestFinished(doomed.killProcess);
+  const killedServer = await startServerProcess(deployment);
+  onTestFinished(killedServer.killProcess);
   const { quiz, students } = await startJoinedQuiz();
   const { acknowledgedNumbers, errors } = await submitAndInterrupt(
-    doomed,
+    killedServer,
     students,
-    doomed.killProcess,
+    killedServer.killProcess,
   );
   expect(errors.length).toBeGreaterThan(0);
   expect(listRecordedNumbers(await quiz.endActivity())).toEqual(

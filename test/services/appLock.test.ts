@@ -46,18 +46,21 @@ test('the app is covered as soon as it leaves the foreground', async () => {
 });
 
 test.each([
-  { awayMs: 59 * SECOND_MS, isLocked: false },
-  { awayMs: MINUTE_MS, isLocked: true },
-  { awayMs: -5 * MINUTE_MS, isLocked: true },
-])('returning after $awayMs ms gives isLocked=$isLocked', async ({ awayMs, isLocked }) => {
-  const { appLock, clock, device, setForeground } = await launchApp();
-  device.recognizesUser = false;
-  setForeground(false);
-  clock.advanceBy(awayMs);
-  setForeground(true);
-  await flushPromises();
-  expect(appLock.store.getState()).toEqual({ isLocked, isInBackground: false });
-});
+  { backgroundDurationMs: 59 * SECOND_MS, isLocked: false },
+  { backgroundDurationMs: MINUTE_MS, isLocked: true },
+  { backgroundDurationMs: -5 * MINUTE_MS, isLocked: true },
+])(
+  'returning after $backgroundDurationMs ms gives isLocked=$isLocked',
+  async ({ backgroundDurationMs, isLocked }) => {
+    const { appLock, clock, device, setForeground } = await launchApp();
+    device.recognizesUser = false;
+    setForeground(false);
+    clock.advanceBy(backgroundDurationMs);
+    setForeground(true);
+    await flushPromises();
+    expect(appLock.store.getState()).toEqual({ isLocked, isInBackground: false });
+  },
+);
 
 test('the lock cannot be turned off without authenticating', async () => {
   const { appLock, settings, device } = await launchApp();

@@ -135,6 +135,31 @@ test('corrected numbers keep their QR and manual marks', async () => {
   expect(await loadRatios()).toEqual({ 9001: 1, 9002: 1 });
 });
 
+/** MIRA scans, her number is changed to each of `numbers` in turn, and the session ends. */
+async function loadRatiosAfterCorrections(numbers: string[]) {
+  const fixture = await createOpenSession();
+  const { workspace, courseId } = fixture;
+  await (await fixture.scanCode()).markAs(MIRA.number);
+  for (const number of numbers) {
+    const student = (await loadRoster(workspace, courseId)).find(({ name }) => name === MIRA.name);
+    await correctStudent(workspace, student, { ...MIRA, number });
+  }
+  await endSession(fixture, fixture.sessionId);
+  return fixture.loadRatios();
+}
+
+test('a number corrected during the session keeps its scan', async () => {
+  expect(await loadRatiosAfterCorrections(['901'])).toEqual({ 901: 1, '002': 0 });
+});
+
+test('a number corrected twice during the session keeps its scan', async () => {
+  expect(await loadRatiosAfterCorrections(['901', '902'])).toEqual({ 902: 1, '002': 0 });
+});
+
+test('a correction that is reverted during the session moves no scan', async () => {
+  expect(await loadRatiosAfterCorrections(['901', '001'])).toEqual({ '001': 1, '002': 0 });
+});
+
 test('deleting a session deletes its manual marks', async () => {
   const { workspace, record, markByHand } = await createEndedSession();
   await markByHand(ISIL, 'excused');

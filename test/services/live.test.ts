@@ -4,14 +4,15 @@ import { ConnectionError } from '../../src/contract/errors';
 import { liveEndpoints } from '../../src/contract/live';
 import { DAY_MS } from '../../src/domain/common/time';
 import { reconcileSessions } from '../../src/services/classroom/reconcileSessions';
-import { startClassroomUpkeep } from '../../src/services/classroom/startClassroomUpkeep';
+import { startSessionReconciliation } from '../../src/services/classroom/startSessionReconciliation';
 import { createCourse, deleteCourse } from '../../src/services/courses/courses';
 import { buildReportPdf } from '../../src/services/documents/report/buildReportPdf';
 import { copyToDraft, loadActivity, saveDraft } from '../../src/services/live/activities';
 import { buildResultsCsv } from '../../src/services/live/buildResultsCsv';
 import { buildResultsReport } from '../../src/services/live/buildResultsReport';
 import { endActivity, startActivity } from '../../src/services/live/runActivity';
-import { addStudent } from '../../src/services/roster/roster';
+import { correctStudent } from '../../src/services/roster/correctStudent';
+import { addStudent, loadRoster } from '../../src/services/roster/roster';
 import { buildQuiz, buildQuizItem, buildUnscoredActivity } from '../support/buildActivities';
 import { buildCourse } from '../support/buildRecords';
 import { createDocumentContext } from '../support/createDocumentContext';
@@ -65,6 +66,20 @@ test('ending stores the responses under roster names, and who did not take part'
     responses: [{ name: 'Işıl Öztürk', answers: [0, 1] }],
     absentees: [ROSTER[0]],
     rosterCount: 2,
+  });
+});
+
+test('a number corrected during the activity keeps its response', async () => {
+  const fixture = await createFixture();
+  const { workspace, draft } = fixture;
+  await fixture.startDraft();
+  await (await fixture.joinStudent('001')).submitAnswers([0, 1]);
+  const [student] = await loadRoster(workspace, draft.courseId);
+  await correctStudent(workspace, student, { ...student, number: '901' });
+  await endActivity(fixture, draft.id);
+  expect((await fixture.loadDetail()).result).toMatchObject({
+    responses: [{ number: '901' }],
+    absentees: [ROSTER[1]],
   });
 });
 
@@ -163,7 +178,7 @@ test('a device without the course neither confirms nor deletes its sessions', as
 test('a course deleted offline loses its sessions on reconnect', async () => {
   const fixture = await runWithOneResponse(buildQuiz(), [0, 1]);
   const subscribeToNetwork = vi.fn(() => () => undefined);
-  onTestFinished(startClassroomUpkeep({ ...fixture, platform: { subscribeToNetwork } }));
+  onTestFinished(startSessionReconciliation({ ...fixture, platform: { subscribeToNetwork } }));
   const [setIsOnline] = subscribeToNetwork.mock.lastCall;
   setIsOnline(false);
   await deleteCourse(fixture.workspace, fixture.draft.courseId);

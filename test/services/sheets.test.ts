@@ -12,11 +12,11 @@ import { exportSheetPdf, type SheetExportOptions } from '../../src/services/shee
 import { exportSheetLayout, loadSheetLayouts } from '../../src/services/sheets/sheetLayouts';
 import {
   buildCourse,
+  buildGeneratedExam,
   buildGeneration,
   buildItem,
   buildStudent,
   COURSE_ID,
-  EXAM_ID,
 } from '../support/buildRecords';
 import { createDocumentContext } from '../support/createDocumentContext';
 import { createTestWorkspace } from '../support/createTestWorkspace';
@@ -37,15 +37,7 @@ async function setUpExam(questionCount: number, paperSize: PaperSize = 'a4') {
   generation.booklets.push({ ...generation.booklets[0], letter: 'B' });
   await workspace.runTransaction(transaction => {
     transaction.putRecord('course', buildCourse());
-    transaction.putRecord('exam', {
-      id: EXAM_ID,
-      courseId: COURSE_ID,
-      name: 'Midterm',
-      date: '2027-03-15',
-      bookletCount: 2,
-      currentGenerationId: generation.id,
-      createdAt: 0,
-    });
+    transaction.putRecord('exam', buildGeneratedExam(generation));
     transaction.putRecord('examGeneration', generation);
     transaction.putRecord('printSettings', { id: PRINT_SETTINGS_ID, institution: '', paperSize });
     for (const student of STUDENTS) transaction.putRecord('student', student);

@@ -1,7 +1,7 @@
 import type { ClassReportInput } from '../../src/domain/analysis/classReport';
 import { createRange } from '../../src/domain/common/collections';
 import { type ExamGradingInput, gradeExam } from '../../src/domain/grading/gradeExam';
-import { buildCourse, COURSE_ID } from './buildRecords';
+import { buildCourse, buildLearningOutcome } from './buildRecords';
 
 /** A course with outcomes lo-0 to lo-4, whose roster is that of the first of `exams`. */
 export function buildClassReportInput(
@@ -9,14 +9,9 @@ export function buildClassReportInput(
   overrides: Partial<ClassReportInput> = {},
 ): ClassReportInput {
   const gradedExams = exams.map(gradeExam);
-  const outcomes = createRange(5).map(index => ({
-    id: `lo-${index}`,
-    courseId: COURSE_ID,
-    code: `LO${index + 1}`,
-    text: `Outcome ${index + 1}`,
-    programOutcomeWeights: {},
-    updatedAt: 0,
-  }));
+  const outcomes = createRange(5).map(index =>
+    buildLearningOutcome(`LO${index + 1}`, { id: `lo-${index}`, text: `Outcome ${index + 1}` }),
+  );
   return {
     course: buildCourse(),
     roster: gradedExams[0].roster,

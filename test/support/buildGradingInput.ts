@@ -5,7 +5,13 @@ import type { ExamGeneration } from '../../src/domain/exam/records';
 import { createBlankResult } from '../../src/domain/grading/createBlankResult';
 import type { ExamGradingInput } from '../../src/domain/grading/gradeExam';
 import type { SheetResult } from '../../src/domain/grading/records';
-import { buildBubbleAnswers, buildGeneration, buildItem, buildStudent } from './buildRecords';
+import {
+  buildBubbleAnswers,
+  buildGeneratedExam,
+  buildGeneration,
+  buildItem,
+  buildStudent,
+} from './buildRecords';
 
 /** A result on booklet A. `marks` are as for `buildBubbleAnswers`. */
 export function buildMarkedResult(
@@ -29,18 +35,8 @@ export function buildGradingInput(
   results: SheetResult[],
   overrides: Partial<ExamGradingInput> = {},
 ): ExamGradingInput {
-  const exam = {
-    id: generation.examId,
-    courseId: generation.courseId,
-    name: 'Midterm',
-    date: '2027-03-01',
-    bookletCount: generation.booklets.length,
-    currentGenerationId: generation.id,
-    createdAt: 0,
-    updatedAt: 0,
-  };
   return {
-    exam,
+    exam: buildGeneratedExam(generation),
     generations: [generation],
     corrections: [],
     policy: null,

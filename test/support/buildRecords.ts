@@ -2,8 +2,9 @@ import type { Question } from '../../src/domain/bank/records';
 import { createRange } from '../../src/domain/common/collections';
 import type { Course, Student } from '../../src/domain/course/records';
 import { getStudentId } from '../../src/domain/course/roster';
-import type { ExamGeneration, ExamItem } from '../../src/domain/exam/records';
+import type { Exam, ExamGeneration, ExamItem } from '../../src/domain/exam/records';
 import type { SheetAnswer } from '../../src/domain/grading/records';
+import type { LearningOutcome, ProgramOutcome } from '../../src/domain/outcomes/records';
 
 export const COURSE_ID = 'course-1';
 export const EXAM_ID = 'exam-1';
@@ -108,4 +109,31 @@ export function buildBubbleAnswers(marks: string[]): SheetAnswer[] {
     markedIndexes: [...letters].map(letter => 'ABCDE'.indexOf(letter)),
     needsReview: false,
   }));
+}
+
+/** The outcome's id is its `code`. */
+export function buildProgramOutcome(code: string): ProgramOutcome {
+  return { id: code, code, text: `Text of ${code}`, updatedAt: 0 };
+}
+
+export function buildLearningOutcome(
+  code: string,
+  overrides: Partial<LearningOutcome> = {},
+): LearningOutcome {
+  const outcome = { ...buildProgramOutcome(code), courseId: COURSE_ID, programOutcomeWeights: {} };
+  return { ...outcome, ...overrides };
+}
+
+/** An exam whose current generation is `generation`. */
+export function buildGeneratedExam(generation: ExamGeneration): Exam {
+  return {
+    id: generation.examId,
+    courseId: generation.courseId,
+    name: 'Midterm',
+    date: '2027-03-01',
+    bookletCount: generation.booklets.length,
+    currentGenerationId: generation.id,
+    createdAt: 0,
+    updatedAt: 0,
+  };
 }

@@ -1,20 +1,14 @@
-import type { LearningOutcome, ProgramOutcome } from '../../src/domain/outcomes/records';
-import { buildGradingInput, buildMarkedResult } from './buildGradingInput';
-import { buildCourse, buildGeneration, buildItem, buildStudent, COURSE_ID } from './buildRecords';
+import { buildMarkedResult } from './buildGradingInput';
+import {
+  buildCourse,
+  buildGeneratedExam,
+  buildGeneration,
+  buildItem,
+  buildLearningOutcome,
+  buildProgramOutcome,
+  buildStudent,
+} from './buildRecords';
 import { createTestWorkspace } from './createTestWorkspace';
-
-/** The outcome's id is its `code`. */
-export function buildProgramOutcome(code: string): ProgramOutcome {
-  return { id: code, code, text: `Text of ${code}`, updatedAt: 0 };
-}
-
-export function buildLearningOutcome(
-  code: string,
-  overrides: Partial<LearningOutcome> = {},
-): LearningOutcome {
-  const outcome = { ...buildProgramOutcome(code), courseId: COURSE_ID, programOutcomeWeights: {} };
-  return { ...outcome, ...overrides };
-}
 
 /**
  * A workspace in which three students sat one exam of three one-point questions.
@@ -42,7 +36,7 @@ export async function createAssessedCourse() {
   ];
   await workspace.runTransaction(transaction => {
     transaction.putRecord('course', buildCourse());
-    transaction.putRecord('exam', buildGradingInput(generation, results).exam);
+    transaction.putRecord('exam', buildGeneratedExam(generation));
     transaction.putRecord('examGeneration', generation);
     transaction.putRecord('programOutcome', buildProgramOutcome('PO1'));
     outcomes.forEach(outcome => transaction.putRecord('learningOutcome', outcome));

@@ -1,5 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 import type { PDFPageProxy } from 'pdfjs-dist';
+import { createRange } from '../../src/domain/common/collections';
+import { collapseWhitespace } from '../../src/domain/common/text';
 
 const POINTS_PER_INCH = 72;
 
@@ -25,7 +27,7 @@ async function mapPages<Value>(
   const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const pdf = await pdfjs.getDocument({ data: new Uint8Array(bytes), stopAtErrors: true }).promise;
   try {
-    const allPageNumbers = Array.from({ length: pdf.numPages }, (_, index) => index + 1);
+    const allPageNumbers = createRange(pdf.numPages, 1);
     const values: Value[] = [];
     for (const pageNumber of pageNumbers ?? allPageNumbers) {
       values.push(await mapPage(await pdf.getPage(pageNumber)));
@@ -60,7 +62,7 @@ export function extractPdfText(bytes: Uint8Array): Promise<string[]> {
   return mapPages(bytes, async page => {
     const { items } = await page.getTextContent();
     const text = items.map(item => ('str' in item ? item.str : '')).join(' ');
-    return text.replace(/\s+/g, ' ').trim();
+    return collapseWhitespace(text);
   });
 }
 

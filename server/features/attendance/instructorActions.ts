@@ -77,7 +77,7 @@ export function createInstructorActions(
       return { ...buildDisplay(session), markCount };
     },
 
-    async endForgottenSessions(): Promise<void> {
+    async endExpiredSessions(): Promise<void> {
       for (const { id, startedAt } of await classroom.store.listOpenSessions('attendance')) {
         if (clock.now() - startedAt >= MAX_SESSION_DURATION_MS) await closeAndNotify(id);
       }

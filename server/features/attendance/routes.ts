@@ -40,6 +40,6 @@ export function assembleAttendanceFeature(
         student.submitMark(readJoinToken(claims, 'attendance'), input),
       ),
     ],
-    purgeExpired: instructor.endForgottenSessions,
+    purgeExpired: instructor.endExpiredSessions,
   };
 }

@@ -108,16 +108,14 @@ export function createSqlAttendanceStore(db: Database): AttendanceStore {
         [sessionId],
       ),
 
-    async countDevices(sessionId, now) {
-      const [counts] = await db.queryRows(
+    countDevices: (sessionId, now) =>
+      db.queryOne(
         countsRow,
         `SELECT count(marked_at)::int AS "markCount",
            count(*) FILTER (WHERE marked_at IS NULL AND typing_until > $2)::int AS "typingCount"
          FROM attendance_devices WHERE session_id = $1`,
         [sessionId, new Date(now)],
-      );
-      return counts;
-    },
+      ),
 
     endSession: (sessionId, now) => closeSession(db, sessionId, now),
   };

@@ -1,6 +1,6 @@
 import type { Account } from '../../../src/contract/auth';
 
-export interface TokenRotation {
+interface TokenRotation {
   tokenHash: string;
   /** The old token stops working at this time, unless it already expires earlier. */
   graceEndsAt: number;

@@ -8,7 +8,7 @@ import { parseJoinCode } from '../../../src/domain/classroom/joinCode';
 import type { ServerContext } from '../../context';
 import { RefusalError } from '../../http/route';
 import type { TokenClaims } from '../../tokenSigner';
-import { createGuessLimiter, type Guesser } from './guessLimiter';
+import { createGuessLimiter, type ClientIdentity } from './guessLimiter';
 import type { ClassroomSession } from './store';
 
 /**
@@ -48,19 +48,19 @@ export function createStudentAdmitter(context: ServerContext, resolvers: CodeRes
     return { kind, sessionId, title, token };
   }
 
-  return async (code: string, guesser: Guesser): Promise<Admission> => {
+  return async (code: string, client: ClientIdentity): Promise<Admission> => {
     const typedCode = parseJoinCode(code);
     // A QR token is signed and cannot be guessed, so it is never throttled.
-    if (typedCode && (await guessLimiter.isBlocked(guesser))) {
+    if (typedCode && (await guessLimiter.isBlocked(client))) {
       throw new RefusalError(classroomRefusals.tooManyGuesses);
     }
     for (const resolver of resolvers) {
       const session = typedCode
         ? await resolver.resolveTypedCode(typedCode)
         : await resolver.resolveQrToken(code);
-      if (session) return issueAdmission(session, guesser.deviceId, resolver.joinTokenLifetimeMs);
+      if (session) return issueAdmission(session, client.deviceId, resolver.joinTokenLifetimeMs);
     }
-    if (typedCode) await guessLimiter.countFailure(guesser);
+    if (typedCode) await guessLimiter.countFailure(client);
     throw new RefusalError(classroomRefusals.unknownCode);
   };
 }

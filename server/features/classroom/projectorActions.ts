@@ -5,7 +5,7 @@ import { DAY_MS, MINUTE_MS } from '../../../src/domain/common/time';
 import type { ServerContext } from '../../context';
 import { RefusalError } from '../../http/route';
 import { type Classroom, createRandomCode } from './createClassroom';
-import { createGuessLimiter, type Guesser } from './guessLimiter';
+import { createGuessLimiter, type ClientIdentity } from './guessLimiter';
 
 const UNUSED_LINK_LIFETIME_MS = 15 * MINUTE_MS;
 const PROJECTOR_TOKEN_LIFETIME_MS = DAY_MS;
@@ -41,13 +41,13 @@ export function createProjectorActions(context: ServerContext, classroom: Classr
     classroom.notifyAudiences(sessionId, 'staff');
   }
 
-  async function admitProjector(typedCode: string, guesser: Guesser): Promise<Admission> {
-    if (await guessLimiter.isBlocked(guesser)) throw new RefusalError(commonRefusals.rateLimited);
+  async function admitProjector(typedCode: string, client: ClientIdentity): Promise<Admission> {
+    if (await guessLimiter.isBlocked(client)) throw new RefusalError(commonRefusals.rateLimited);
     const code = parseJoinCode(typedCode);
-    const link = code ? await store.claimLink(code, guesser.deviceId, clock.now()) : null;
+    const link = code ? await store.claimLink(code, client.deviceId, clock.now()) : null;
     const session = link && (await store.findSession(link.sessionId));
     if (!session) {
-      await guessLimiter.countFailure(guesser);
+      await guessLimiter.countFailure(client);
       throw new RefusalError(classroomRefusals.projectorLinkUnusable);
     }
     classroom.notifyAudiences(session.id, 'staff');

@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { TokenSigner } from '../../tokenSigner';
 
-/** 96 bits in base64url: short enough to keep a QR code readable from the back of a hall. */
+/** 96 bits in base64url: short enough to keep a QR code readable at a distance. */
 const SIGNATURE_LENGTH = 16;
 
 /** Returns "value~signature". A dot would make a URL that ends with it look like a file name. */

@@ -102,7 +102,7 @@ export function createInstructorActions(
     return monitorActivity(accountId, sessionId);
   }
 
-  async function endForgottenActivities(): Promise<void> {
+  async function endExpiredActivities(): Promise<void> {
     for (const { id, startedAt } of await classroom.store.listOpenSessions('live')) {
       if (clock.now() - startedAt >= MAX_RUNNING_TIME_MS) await closeActivity(id);
     }
@@ -115,6 +115,6 @@ export function createInstructorActions(
     releaseNumber,
     hideWords,
     endActivity,
-    endForgottenActivities,
+    endExpiredActivities,
   };
 }

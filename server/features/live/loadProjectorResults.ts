@@ -1,7 +1,7 @@
 import type { ProjectorView } from '../../../src/contract/liveSchemas';
 import { isFullScore } from '../../../src/domain/analysis/ranking';
+import { sumPoints } from '../../../src/domain/exam/items';
 import { aggregateAnswers } from '../../../src/domain/live/aggregateAnswers';
-import { sumPoints } from '../../../src/domain/live/answerRules';
 import { computeStandings } from '../../../src/domain/live/standings';
 import type { ClassroomSession } from '../classroom/store';
 import { listResponses, type LiveStore } from './store';

@@ -75,6 +75,6 @@ export function assembleLiveFeature(
         };
       }),
     ],
-    purgeExpired: instructorActions.endForgottenActivities,
+    purgeExpired: instructorActions.endExpiredActivities,
   };
 }

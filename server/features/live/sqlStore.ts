@@ -9,7 +9,7 @@ import { listResponses, type LiveStore } from './store';
 const activityRow = rulesRow.extend({ digest: z.string(), hiddenWords: z.array(z.string()) });
 const pictureRow = z.object({ data_uri: z.string() }).transform(row => row.data_uri);
 
-/** Ranks are stored so that each student's read of their own costs one row, not the whole hall. */
+/** Ranks are stored so that each student's read of their own costs one row, not the whole class. */
 async function saveStandings(transaction: Queryable, sessionId: string): Promise<void> {
   const responses = listResponses(await listParticipants(transaction, sessionId));
   const { rankedEntries, averagePoints } = computeStandings(responses);

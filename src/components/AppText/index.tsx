@@ -18,7 +18,7 @@ const VARIANT_CLASSES = {
   custom: '',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -5,8 +5,7 @@ import { useBaseServices } from '../../hooks/useBaseServices';
 import { useLocale } from '../../hooks/useLocale';
 import type { ConfirmationRequest } from '../../store/confirmationStore';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
+import { PromptDialog } from '../PromptDialog';
 import { TextField } from '../TextField';
 
 interface ConfirmationFormProps {
@@ -20,26 +19,16 @@ function ConfirmationForm({ request, onAnswer }: ConfirmationFormProps) {
   const { requiredText } = request;
   const canConfirm = !requiredText || foldText(typedText.trim()) === foldText(requiredText);
   return (
-    <Dialog
+    <PromptDialog
       title={request.title}
-      onClose={() => onAnswer(false)}
-      actions={
-        <>
-          <Button
-            variant="outline"
-            className="grow"
-            label={request.cancelLabel ?? t('common.cancel')}
-            onPress={() => onAnswer(false)}
-          />
-          <Button
-            variant={request.isDestructive ? 'danger' : 'primary'}
-            className="grow"
-            label={request.confirmLabel}
-            isDisabled={!canConfirm}
-            onPress={() => onAnswer(true)}
-          />
-        </>
-      }
+      cancelLabel={request.cancelLabel ?? t('common.cancel')}
+      confirmButton={{
+        variant: request.isDestructive ? 'danger' : 'primary',
+        label: request.confirmLabel,
+        isDisabled: !canConfirm,
+        onPress: () => onAnswer(true),
+      }}
+      onCancel={() => onAnswer(false)}
     >
       <AppText color="muted">{request.message}</AppText>
       {requiredText ? (
@@ -51,7 +40,7 @@ function ConfirmationForm({ request, onAnswer }: ConfirmationFormProps) {
           autoCorrect={false}
         />
       ) : null}
-    </Dialog>
+    </PromptDialog>
   );
 }
 

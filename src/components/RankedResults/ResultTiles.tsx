@@ -1,6 +1,6 @@
-import { type Points, toDecimal } from '../../domain/common/points';
+import type { Points } from '../../domain/common/points';
 import { useLocale } from '../../hooks/useLocale';
-import { formatNumber, formatPoints } from '../../i18n/formatNumbers';
+import { formatMeanPoints, formatNumber, formatPoints, NO_VALUE } from '../../i18n/formatNumbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import type { ResultsSize } from '../FullScoreCard/medalLayout';
@@ -60,7 +60,7 @@ export function ResultTiles({
         label={t('results.tookPart')}
       />
       <Tile
-        value={averagePoints === null ? '–' : formatNumber(toDecimal(averagePoints), language)}
+        value={averagePoints === null ? NO_VALUE : formatMeanPoints(averagePoints, language)}
         suffix={t('results.outOf', { total: formatPoints(maxPoints, language) })}
         label={t('results.average')}
       />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
-import { formatPoints } from '../../i18n/formatNumbers';
+import { formatScore } from '../../i18n/formatNumbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Medal } from '../Medal';
@@ -18,9 +18,7 @@ export function TopScoreCard({ entries }: { entries: readonly RankedEntry[] }) {
         <AppText variant="smallStrong" color="muted" headingLevel={2}>
           {t('results.topScore')}
         </AppText>
-        <AppText variant="display">
-          {`${formatPoints(points, language)}/${formatPoints(maxPoints, language)}`}
-        </AppText>
+        <AppText variant="display">{formatScore({ points, maxPoints }, language)}</AppText>
         <AppText variant="bodyStrong">
           {tiedCount > 0 ? t('results.nameAndOthers', { name, count: tiedCount }) : name}
         </AppText>

@@ -1,3 +1,5 @@
+import { TOLERANCE } from '../analysis/descriptiveStatistics';
+
 /** An outcome is met when `studentPercent` of its students each earn `scorePercent` or more. */
 export interface AttainmentTarget {
   studentPercent: number;
@@ -17,9 +19,6 @@ export interface TargetComparison {
   status: AttainmentStatus;
 }
 
-/** A weighted mean that is exactly on the target can fall one rounding error below it. */
-const ROUNDING_TOLERANCE = 1e-9;
-
 export function compareWithTarget(
   studentRatios: readonly number[],
   target: AttainmentTarget,
@@ -28,7 +27,7 @@ export function compareWithTarget(
   if (studentCount === 0) {
     return { studentCount, reachedCount: 0, reachedRatio: null, status: 'notAssessed' };
   }
-  const minRatio = target.scorePercent / 100 - ROUNDING_TOLERANCE;
+  const minRatio = target.scorePercent / 100 - TOLERANCE;
   const reachedCount = studentRatios.filter(ratio => ratio >= minRatio).length;
   return {
     studentCount,

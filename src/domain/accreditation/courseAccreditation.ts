@@ -63,13 +63,6 @@ export function listOutcomeEvidence(outcomeId: string, { evidence }: CourseAccre
   return evidence.filter(({ outcomeIds }) => outcomeIds.includes(outcomeId));
 }
 
-export function listOutcomeCodes(
-  outcomeIds: readonly string[],
-  outcomes: readonly LearningOutcome[],
-): string[] {
-  return outcomes.filter(({ id }) => outcomeIds.includes(id)).map(({ code }) => code);
-}
-
 /** Finds what the course's figures leave out. */
 export function findAccreditationGaps(accreditation: CourseAccreditation): AccreditationGap[] {
   const { learningAttainments, items, gradedExams } = accreditation;

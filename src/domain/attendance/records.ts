@@ -10,6 +10,8 @@ export interface AttendanceMark {
   status: AttendanceStatus;
   source: 'qr' | 'manual';
   markedAt: number;
+  /** The number that the server has for a QR mark, when it has since been corrected. */
+  enteredNumber?: string;
   /** Other numbers that the device of a QR mark tried afterwards. */
   refusedNumbers?: string[];
 }

@@ -1,7 +1,7 @@
 import { formatPicture, replacePictures } from '../richText/pictureMarkup';
 import type { Picture } from '../richText/richText';
 
-// A text field shows a short alias in place of each picture's long markup.
+// A text field shows a short alias instead of each picture's long markup.
 const ALIASES = /\[▣(\d+)\]/g;
 
 export function getPictureAlias(pictureIndex: number): string {

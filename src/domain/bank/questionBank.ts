@@ -76,10 +76,3 @@ export function suggestTopics(topics: readonly string[], typedText: string): str
   const foldedText = foldText(typedText.trim());
   return topics.filter(topic => topic !== '' && foldText(topic).includes(foldedText));
 }
-
-export function listOutcomeCodes(
-  { outcomeIds }: QuestionTags,
-  outcomes: readonly LearningOutcome[],
-): string[] {
-  return outcomes.filter(({ id }) => outcomeIds.includes(id)).map(({ code }) => code);
-}

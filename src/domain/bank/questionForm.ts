@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { parsePoints, toDecimal } from '../common/points';
+import { collapseWhitespace } from '../common/text';
 import { createTextSchema } from '../common/validation';
 import type { Picture } from '../richText/richText';
 import { expandPictureAliases, extractPictures } from './pictureAliases';
 import {
   areValidPoints,
-  collapseWhitespace,
   findContentIssues,
   isCourseWeek,
   MAX_TOPIC_LENGTH,

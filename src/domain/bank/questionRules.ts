@@ -1,5 +1,10 @@
-import { MAX_OPTION_COUNT, MIN_OPTION_COUNT } from '../common/optionLetters';
+import {
+  MAX_OPTION_COUNT,
+  MIN_OPTION_COUNT,
+  TRUE_FALSE_OPTION_COUNT,
+} from '../common/optionLetters';
 import { MAX_QUESTION_POINTS, type Points } from '../common/points';
+import { collapseWhitespace } from '../common/text';
 import type { Question, QuestionContent } from './records';
 
 export const MAX_STEM_LENGTH = 10_000;
@@ -28,11 +33,6 @@ export interface ContentIssue {
   index?: number;
 }
 
-/** Case is kept, because "Co" and "CO" are different options. */
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 export function isCourseWeek(week: number, weekCount: number): boolean {
   return Number.isInteger(week) && week >= 1 && week <= weekCount;
 }
@@ -41,6 +41,7 @@ export function areValidPoints(points: Points): boolean {
   return points > 0 && points <= MAX_QUESTION_POINTS;
 }
 
+/** Case is significant, because "Co" and "CO" are different options. */
 export function findOptionTextIssues(options: readonly string[]): ContentIssue[] {
   const field = 'options';
   return options.map(collapseWhitespace).flatMap((text, index, texts): ContentIssue[] => {
@@ -68,7 +69,7 @@ function findAnswerIssues(content: AnswerableContent): ContentIssue[] {
   if (type === 'mc') {
     return [...findOptionIssues(options), ...findKeyIssues(correctOptionIndex, options.length)];
   }
-  if (type === 'tf') return findKeyIssues(correctOptionIndex, MIN_OPTION_COUNT);
+  if (type === 'tf') return findKeyIssues(correctOptionIndex, TRUE_FALSE_OPTION_COUNT);
   const field = 'acceptedAnswers';
   if (acceptedAnswers.length === 0) return [{ cause: 'noAcceptedAnswer', field }];
   const isTooLong = acceptedAnswers.some(answer => answer.length > MAX_ANSWER_LENGTH);

@@ -1,4 +1,5 @@
-import { collapseWhitespace, MAX_TOPIC_LENGTH } from '../bank/questionRules';
+import { MAX_TOPIC_LENGTH } from '../bank/questionRules';
+import { collapseWhitespace } from '../common/text';
 
 const ROOT_CATEGORY = '$course$/top';
 const ROOT_PREFIX = /^(\$\w+\$(\/|$))?(top(\/|$))?/;

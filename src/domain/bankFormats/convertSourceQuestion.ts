@@ -1,8 +1,9 @@
 import { hasPositionalOption } from '../bank/optionOrder';
-import { areValidPoints, collapseWhitespace, findContentIssues } from '../bank/questionRules';
+import { areValidPoints, findContentIssues } from '../bank/questionRules';
 import type { QuestionContent } from '../bank/records';
 import { POINT_SCALE } from '../common/points';
 import type { Result } from '../common/result';
+import { collapseWhitespace } from '../common/text';
 import {
   FULL_CREDIT,
   type ImportWarning,

@@ -1,8 +1,8 @@
 import type { QuestionBank } from '../bank/questionBank';
-import { collapseWhitespace, isCourseWeek, type QuestionDraft } from '../bank/questionRules';
+import { isCourseWeek, type QuestionDraft } from '../bank/questionRules';
 import type { QuestionContent, QuestionTags } from '../bank/records';
 import { indexBy } from '../common/collections';
-import { foldText } from '../common/text';
+import { collapseWhitespace, foldText } from '../common/text';
 import { formatMarkup } from '../richText/formatMarkup';
 import { parseMarkup } from '../richText/parseMarkup';
 import { replacePictures } from '../richText/pictureMarkup';

@@ -1,6 +1,6 @@
 import { createRange } from '../common/collections';
 
-/** Omits 0, 1, I, L and O, which are confused when read from the back of a hall. */
+/** Omits 0, 1, I, L and O, which are confused when read at a distance. */
 const JOIN_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const JOIN_CODE_LENGTH = 6;
 

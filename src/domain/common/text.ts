@@ -21,3 +21,7 @@ export function sortByText<Item>(items: readonly Item[], getText: (item: Item) =
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ item }) => item);
 }
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

@@ -12,3 +12,7 @@ export const studentNumberSchema = z
 export function normalizeStudentNumber(studentNumber: string): string {
   return studentNumber.trim().toUpperCase();
 }
+
+export function isSameStudentNumber(first: string, second: string): boolean {
+  return normalizeStudentNumber(first) === normalizeStudentNumber(second);
+}

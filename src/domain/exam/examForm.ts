@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { MAX_TOPIC_LENGTH } from '../bank/questionRules';
-import { MAX_QUESTION_POINTS, parsePoints } from '../common/points';
+import { areValidPoints, MAX_TOPIC_LENGTH } from '../bank/questionRules';
+import { parsePoints } from '../common/points';
 import { createRequiredTextSchema, createTextSchema } from '../common/validation';
 import { BOOKLET_LETTERS } from './records';
 
@@ -16,7 +16,7 @@ export type ExamDetails = z.infer<typeof examDetailsSchema>;
 export const pointsTextSchema = z
   .string()
   .transform(text => parsePoints(text) ?? 0)
-  .refine(points => points > 0 && points <= MAX_QUESTION_POINTS, 'exams.form.invalidPoints');
+  .refine(areValidPoints, 'exams.form.invalidPoints');
 
 export const itemFormSchema = z.object({
   points: pointsTextSchema,

@@ -1,9 +1,8 @@
 import type { Question, QuestionContent } from '../bank/records';
 import { createRange, indexBy, sumBy } from '../common/collections';
+import { TRUE_FALSE_OPTION_COUNT } from '../common/optionLetters';
 import type { Points } from '../common/points';
 import type { ExamItem, GenerationContent } from './records';
-
-const TRUE_FALSE_OPTION_COUNT = 2;
 
 /** Equal for two questions or items with the same type, stem, options and key. */
 export function getContentSignature(content: QuestionContent): string {

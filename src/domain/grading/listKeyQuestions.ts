@@ -2,7 +2,7 @@ import type { BookletLetter } from '../exam/records';
 import type { AnswerKeyEntry } from './answerKey';
 import type { GradedExam } from './gradeExam';
 
-/** An item, with the place where it is first printed. */
+/** An item, with the booklet and number at which it is first printed. */
 export interface KeyQuestion {
   entry: AnswerKeyEntry;
   questionNumber: number;

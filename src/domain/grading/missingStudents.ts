@@ -24,7 +24,7 @@ export function listMissingStudents({ roster, results, absences }: GradedExam): 
   });
 }
 
-/** Lists the hand-filled sheets whose number is one slip away from that of `student`. */
+/** Lists the hand-filled sheets whose number is one edit away from that of `student`. */
 export function findNearbySheets(
   gradedResults: readonly GradedResult[],
   student: Student,

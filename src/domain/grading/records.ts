@@ -39,7 +39,7 @@ export type ResultChange =
   | { kind: 'booklet'; before: BookletLetter | null; after: BookletLetter }
   | { kind: 'rescan' };
 
-export type HistoryEntry = ResultChange & { changedAt: number };
+type HistoryEntry = ResultChange & { changedAt: number };
 
 /** One student's marks. The score is never stored: `scoreResult` derives it. */
 export interface SheetResult extends ExamRecord {

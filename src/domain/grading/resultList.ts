@@ -1,4 +1,5 @@
-import { foldText, sortByText } from '../common/text';
+import { sortByText } from '../common/text';
+import { createRosterSearch } from '../course/roster';
 import type { GradedResult } from './gradeExam';
 import { isScoreComplete } from './scoreResult';
 
@@ -24,9 +25,11 @@ export function sortResults(
 }
 
 export function searchResults(gradedResults: GradedResult[], searchText: string): GradedResult[] {
-  const foldedSearch = foldText(searchText.trim());
-  if (foldedSearch === '') return gradedResults;
-  return gradedResults.filter(({ result, student }) =>
-    foldText(`${student?.name ?? ''} ${result.studentNumber}`).includes(foldedSearch),
-  );
+  if (searchText.trim() === '') return gradedResults;
+  const entries = gradedResults.map(graded => ({
+    graded,
+    number: graded.result.studentNumber,
+    name: graded.student?.name ?? '',
+  }));
+  return createRosterSearch(entries)(searchText).map(({ graded }) => graded);
 }

@@ -6,7 +6,7 @@ import type { SheetAnswer, SheetResult } from './records';
 export type AnswerStatus =
   'right' | 'partial' | 'wrong' | 'blank' | 'double' | 'pending' | 'voided';
 
-export type IncompleteReason = 'unreviewedDoubt' | 'unmarkedAnswer' | 'missingPage';
+type IncompleteReason = 'unreviewedDoubt' | 'unmarkedAnswer' | 'missingPage';
 
 export interface ScoredAnswer {
   entry: AnswerKeyEntry;
@@ -81,7 +81,7 @@ function getIncompleteReason(entry: AnswerKeyEntry, answer: SheetAnswer): Incomp
 }
 
 /** The highest score possible on a booklet with these `entries`. */
-export function getMaxPoints(entries: readonly AnswerKeyEntry[]): Points {
+function getMaxPoints(entries: readonly AnswerKeyEntry[]): Points {
   let maxPoints = 0;
   for (let index = 0; index < entries.length; index++) {
     if (!entries[index].isVoided) maxPoints += entries[index].item.points;

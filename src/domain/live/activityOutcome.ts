@@ -1,5 +1,6 @@
+import { sumPoints } from '../exam/items';
 import { aggregateAnswers, summarizeQuestions } from './aggregateAnswers';
-import { scoreAnswers, sumPoints, toAnswerRule } from './answerRules';
+import { scoreAnswers, toAnswerRule } from './answerRules';
 import type { ActivityDefinition, Answer, LiveActivity, LiveResponse } from './records';
 import { computeStandings } from './standings';
 

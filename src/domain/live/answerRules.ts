@@ -1,9 +1,9 @@
-import { sumBy } from '../common/collections';
 import { type Language, LANGUAGES } from '../common/language';
+import { TRUE_FALSE_OPTION_COUNT } from '../common/optionLetters';
 import type { Points } from '../common/points';
+import { collapseWhitespace } from '../common/text';
+import { sumPoints } from '../exam/items';
 import type { ActivityItem, Answer } from './records';
-
-const TRUE_FALSE_OPTION_COUNT = 2;
 
 /** What is needed to check and score an answer, without the item's text. */
 export interface AnswerRule extends Omit<ActivityItem, 'stem' | 'options'> {
@@ -19,7 +19,7 @@ export function toAnswerRule(item: ActivityItem): AnswerRule {
 /** Trims `text`, collapses its spaces and lowercases it, so that "İYİ" is "iyi" and "ILIK" "ılık". */
 export function normalizeEntry(text: string, language: Language): string {
   // toLocaleLowerCase would leave a combining dot after the "i" of "İ" outside Turkish.
-  const dotted = text.normalize('NFC').trim().replace(/\s+/g, ' ').replace(/İ/g, 'i');
+  const dotted = collapseWhitespace(text.normalize('NFC')).replace(/İ/g, 'i');
   return (language === 'tr' ? dotted.replace(/I/g, 'ı') : dotted).toLowerCase();
 }
 
@@ -75,6 +75,4 @@ export function scoreAnswers(rules: readonly AnswerRule[], answers: readonly Ans
   return sumPoints(rules.filter((rule, index) => isCorrectAnswer(rule, answers[index])));
 }
 
-export function sumPoints(items: readonly { points: Points }[]): Points {
-  return sumBy(items, item => item.points);
-}
+export { sumPoints };

@@ -67,17 +67,17 @@ function areOverlapping(first: Box, second: Box): boolean {
 /** Moves `word` along a spiral from the centre until it overlaps none of `placedWords`. */
 function placeWord(word: PlacedWord, placedWords: readonly Box[], aspectRatio: number): PlacedWord {
   const candidate = { ...word };
-  const findObstacle = () => placedWords.find(placed => areOverlapping(placed, candidate));
+  const findCollision = () => placedWords.find(placed => areOverlapping(placed, candidate));
   // Each word starts in another direction, so that the cloud grows evenly.
   const startAngle = 2.4 * placedWords.length;
   let angle = 0;
-  let obstacle = findObstacle();
-  while (obstacle) {
+  let collidingWord = findCollision();
+  while (collidingWord) {
     angle += Math.min(1, (2 * Math.PI) / angle);
     const radius = (SPIRAL_STEP * angle) / (2 * Math.PI);
     candidate.x = radius * Math.cos(startAngle + angle);
     candidate.y = (radius * Math.sin(startAngle + angle)) / aspectRatio;
-    if (!areOverlapping(obstacle, candidate)) obstacle = findObstacle();
+    if (!areOverlapping(collidingWord, candidate)) collidingWord = findCollision();
   }
   return candidate;
 }

@@ -1,6 +1,6 @@
 import { rankEntries } from '../analysis/ranking';
 import type { Points } from '../common/points';
-import { sumPoints } from './answerRules';
+import { sumPoints } from '../exam/items';
 
 interface ScoredSubmission {
   points: Points;

@@ -1,5 +1,5 @@
 import type { Result } from '../common/result';
-import { foldText } from '../common/text';
+import { collapseWhitespace, foldText } from '../common/text';
 import { MAX_OUTCOME_TEXT_LENGTH, type OutcomeFormValues, suggestOutcomeCode } from './outcomeForm';
 
 export const MAX_PASTED_OUTCOME_COUNT = 100;
@@ -62,7 +62,7 @@ export function parseOutcomeList(
   for (const outcome of list.outcomes) {
     const listedCodes = list.outcomes.map(({ code }) => code);
     outcome.code ||= suggestOutcomeCode(codePrefix, [...usedCodes, ...listedCodes]);
-    outcome.text = outcome.text.replace(/\s+/g, ' ').trim();
+    outcome.text = collapseWhitespace(outcome.text);
     const { code, text } = outcome;
     if (foldedCodes.has(foldText(code))) return { ok: false, cause: 'duplicate-code', code };
     if (text === '') return { ok: false, cause: 'empty-text', code };

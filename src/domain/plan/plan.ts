@@ -18,7 +18,7 @@ export function isProActive(plan: Plan, now: number): boolean {
 }
 
 /** Returns true when `plan` gives Pro for longer than `other` does. */
-export function outlastsPlan(plan: Plan, other: Plan): boolean {
+export function expiresAfterPlan(plan: Plan, other: Plan): boolean {
   const getEnd = ({ tier, expiresAt }: Plan) => (tier === 'pro' ? (expiresAt ?? Infinity) : 0);
   return getEnd(plan) > getEnd(other);
 }

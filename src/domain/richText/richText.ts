@@ -5,7 +5,7 @@ export interface TextStyle {
   script?: 'sub' | 'sup';
 }
 
-export interface TextSpan extends TextStyle {
+interface TextSpan extends TextStyle {
   kind: 'text';
   /** Holds no line break or tab. */
   text: string;

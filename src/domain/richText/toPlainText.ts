@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../common/text';
 import { parseMarkup } from './parseMarkup';
 import type { Block, Inline } from './richText';
 import { formatScript, texToText } from './texToText';
@@ -21,5 +22,5 @@ function getNodeText(node: Block | Inline): string {
 
 /** Returns `markup` as one readable line, for labels, tables and reports. */
 export function toPlainText(markup: string): string {
-  return parseMarkup(markup).map(getNodeText).join(' ').replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(parseMarkup(markup).map(getNodeText).join(' '));
 }

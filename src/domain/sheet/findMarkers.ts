@@ -52,7 +52,7 @@ function measureArea(corners: Point[]): number {
 
 /**
  * Lists every set of four markers that could be one sheet's, each clockwise. The smallest comes
- * first, because the markers of other sheets in a pile lie outside the top sheet.
+ * first, because the markers of other sheets in a batch lie outside the top sheet.
  */
 export function listMarkerQuads(image: GreyImage, gridLineCount: number): Point[][] {
   'worklet';

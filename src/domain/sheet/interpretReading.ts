@@ -7,7 +7,7 @@ import type { GroupReading, SheetReading } from './reading';
 /** Stands in a student number for a column that is blank or has several marks. */
 export const UNREAD_CHARACTER = '?';
 
-export type NumberDoubt =
+type NumberDoubt =
   | 'blank'
   /** A column between two marked ones is empty. */
   | 'gap'
@@ -20,7 +20,7 @@ export interface PageInterpretation {
   /** In the roster's spelling when it is on the roster. */
   studentNumber: string;
   numberDoubt: NumberDoubt | null;
-  /** True on a named sheet, where the number cannot be a slip of the student's. */
+  /** True on a named sheet, where the number cannot have been mismarked by the student. */
   isNumberPrinted: boolean;
   booklet: BookletLetter | null;
   bookletDoubt: 'blank' | 'unclear' | null;

@@ -2,7 +2,7 @@ import type { ExamRecord } from '../workspace/record';
 import type { SheetLayout } from './layout';
 
 /** Written once, when the layout is first exported. */
-export interface SheetLayoutRecord extends ExamRecord, SheetLayout {}
+interface SheetLayoutRecord extends ExamRecord, SheetLayout {}
 
 export interface SheetRecords {
   sheetLayout: SheetLayoutRecord;

@@ -1,7 +1,7 @@
 import { groupBy } from '../common/collections';
 import type { RecordKey, SyncConflict } from './records';
 
-/** What the user settles with one choice: one edited record, or one deleted course or exam. */
+/** What the user resolves with one choice: one edited record, or one deleted course or exam. */
 export interface ConflictGroup {
   id: string;
   /** The deleted course or exam. Null for a concurrent edit, whose group has one entry. */

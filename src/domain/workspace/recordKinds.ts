@@ -2,6 +2,7 @@ import type { AccreditationRecords } from '../accreditation/records';
 import type { AnalysisRecords } from '../analysis/records';
 import type { AttendanceRecords } from '../attendance/records';
 import type { BankRecords } from '../bank/records';
+import type { ClassroomRecords } from '../classroom/records';
 import type { CourseRecords } from '../course/records';
 import type { ExamRecords } from '../exam/records';
 import type { GradingRecords } from '../grading/records';
@@ -20,6 +21,7 @@ export interface RecordsByKind
     AnalysisRecords,
     AttendanceRecords,
     BankRecords,
+    ClassroomRecords,
     CourseRecords,
     ExamRecords,
     GradingRecords,

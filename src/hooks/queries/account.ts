@@ -17,7 +17,7 @@ export function useSignOut() {
   return useAction(useAppServices().session.signOut);
 }
 
-/** The server goes first, so that a failed call leaves everything in place. */
+/** The server goes first, so that a failed call deletes nothing locally. */
 export function useDeleteData() {
   const { t } = useLocale();
   const { showSuccess } = useFeedback();

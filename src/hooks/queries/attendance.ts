@@ -34,7 +34,7 @@ export function useCourseAttendance(courseId: string) {
 export function useSessionDetail(sessionId: string) {
   return useWorkspaceQuery({
     key: ['attendanceSession', sessionId],
-    kinds: ATTENDANCE_KINDS,
+    kinds: [...ATTENDANCE_KINDS, 'numberCorrection'],
     load: workspace => loadSessionDetail(workspace, sessionId),
   });
 }

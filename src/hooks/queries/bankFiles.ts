@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { QuestionBank } from '../../domain/bank/questionBank';
 import { type BankExport, buildCsvTemplate, exportBank } from '../../services/bank/exportBank';
 import { previewImport } from '../../services/bank/previewImport';
-import { readPickedFile } from '../../services/files/readPickedFile';
+import { pickAndReadFile } from '../../services/files/readPickedFile';
 import { useAccountServices } from '../useAccountServices';
 import { useAppServices } from '../useAppServices';
 import { useExportFile } from '../useExportFile';
@@ -14,16 +14,11 @@ export function usePreviewImport(bank: QuestionBank) {
   const { files, images } = useAppServices().platform;
   const [readCount, setReadCount] = useState(0);
 
-  async function pickFileBytes() {
-    const [picked] = await files.pickFiles();
-    return picked ? (await readPickedFile(picked)).bytes : null;
-  }
-
   const action = useWorkspaceAction(
     async (workspace, pastedText: string | null) => {
       setReadCount(0);
-      const source = pastedText ?? (await pickFileBytes());
-      if (source === null) return null;
+      const source = pastedText ?? (await pickAndReadFile(files))?.bytes;
+      if (source === undefined) return null;
       return previewImport(workspace, { bank, source, images, onProgress: setReadCount });
     },
     { showsErrorInline: true },

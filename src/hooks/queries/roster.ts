@@ -1,6 +1,6 @@
 import { readGradebook } from '../../domain/rosterFormats/gradebook';
 import { readRosterFile } from '../../domain/rosterFormats/readRosterSource';
-import { readPickedFile } from '../../services/files/readPickedFile';
+import { pickAndReadFile } from '../../services/files/readPickedFile';
 import { correctStudent } from '../../services/roster/correctStudent';
 import { addStudent, importRoster, loadRoster, removeStudent } from '../../services/roster/roster';
 import type { RosterEntry } from '../../domain/course/roster';
@@ -44,10 +44,8 @@ export function useImportRoster(courseId: string) {
 function usePickAndParseFile<Content>(parseBytes: (bytes: Uint8Array) => Content) {
   const { files } = useAppServices().platform;
   return useAction(async () => {
-    const pickedFile = (await files.pickFiles()).at(0);
-    if (!pickedFile) return null;
-    const { name, bytes } = await readPickedFile(pickedFile);
-    return { name, content: await parseBytes(bytes) };
+    const file = await pickAndReadFile(files);
+    return file && { name: file.name, content: await parseBytes(file.bytes) };
   });
 }
 

@@ -1,5 +1,5 @@
 export const COURSE_SEGMENTS = ['outcomes', 'exams', 'attendance', 'evidence'] as const;
-export type CourseSegment = (typeof COURSE_SEGMENTS)[number];
+type CourseSegment = (typeof COURSE_SEGMENTS)[number];
 
 export type CourseParams = {
   NewCourse: undefined;

@@ -18,7 +18,7 @@ import { deleteIfPresent, readFileBytes, toFilePath, writeTemporaryFile } from '
 const SHARED_FILE_LIFETIME_MS = Platform.OS === 'android' ? 10 * MINUTE_MS : 0;
 const FALLBACK_FILE_NAME = 'file';
 
-/** iOS takes uniform type identifiers in place of MIME types. */
+/** iOS takes uniform type identifiers instead of MIME types. */
 const PICKER_TYPES: Partial<Record<string, string>> = {
   'application/pdf': types.pdf,
   'image/*': types.images,

@@ -1,12 +1,12 @@
 /** AES-256-GCM. A sealed message is a random 12-byte nonce, the ciphertext and a 16-byte tag. */
-export interface EncryptionKey {
+interface EncryptionKey {
   encryptBytes(plaintext: Uint8Array, associatedData: Uint8Array): Promise<Uint8Array>;
   /** Resolves null when `sealed` was changed, or was made with another key or `associatedData`. */
   decryptBytes(sealed: Uint8Array, associatedData: Uint8Array): Promise<Uint8Array | null>;
 }
 
 /** HMAC-SHA256. */
-export interface MacKey {
+interface MacKey {
   computeMac(message: Uint8Array): Promise<Uint8Array>;
 }
 

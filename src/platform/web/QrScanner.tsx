@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { waitForDelay } from '../../domain/common/time';
 import type { QrScannerProps } from '../types/base';
+import { CameraVideo } from './CameraVideo';
 import { useCameraStream } from './useCameraStream';
 
 const SCAN_INTERVAL_MS = 200;
@@ -31,7 +33,7 @@ export function QrScanner({ onScan, onFailure }: QrScannerProps) {
           frame &&
           decodeQr(frame.data, frame.width, frame.height, { inversionAttempts: 'dontInvert' });
         if (code?.data) reportScan(code.data);
-        await new Promise(resolve => setTimeout(resolve, SCAN_INTERVAL_MS));
+        await waitForDelay(SCAN_INTERVAL_MS);
       }
     }
     scanFrames().catch(() => reportFailure('unavailable'));
@@ -40,14 +42,5 @@ export function QrScanner({ onScan, onFailure }: QrScannerProps) {
     };
   }, []);
 
-  return (
-    <video
-      ref={videoRef}
-      aria-hidden
-      autoPlay
-      muted
-      playsInline
-      className="absolute inset-0 h-full w-full object-cover"
-    />
-  );
+  return <CameraVideo ref={videoRef} />;
 }

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-import { SECOND_MS } from '../../domain/common/time';
+import { SECOND_MS, waitForDelay } from '../../domain/common/time';
 import { PREVIEW_FRAMES_PER_SECOND } from '../../domain/grading/captureTrigger';
 import type { GreyImage } from '../../domain/image/greyImage';
 import { limitSize } from '../../domain/image/picture';
 import { findMarkers } from '../../domain/sheet/findMarkers';
 import type { SheetCameraProps } from '../types/scanning';
+import { CameraVideo } from './CameraVideo';
 import { drawGreyImage } from './canvas';
 import { useCameraStream } from './useCameraStream';
 
@@ -73,7 +74,7 @@ export function SheetCamera({
         if (videoRef.current?.videoWidth) {
           reportMarkers(findMarkers(await captureFrame(videoRef.current, PREVIEW_DIMENSION)));
         }
-        await new Promise(resolve => setTimeout(resolve, SECOND_MS / PREVIEW_FRAMES_PER_SECOND));
+        await waitForDelay(SECOND_MS / PREVIEW_FRAMES_PER_SECOND);
       }
     }
     searchFrames().catch(() => reportFailure('unavailable'));
@@ -82,14 +83,5 @@ export function SheetCamera({
     };
   }, [track, isPaused]);
 
-  return (
-    <video
-      ref={videoRef}
-      aria-hidden
-      autoPlay
-      muted
-      playsInline
-      className="absolute inset-0 h-full w-full object-cover"
-    />
-  );
+  return <CameraVideo ref={videoRef} />;
 }

@@ -1,4 +1,3 @@
-import { formatRatio } from '../../i18n/describeItemAnalysis';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RatioBar } from '../../components/BarChart/RatioBar';
@@ -7,6 +6,7 @@ import type { Attainment } from '../../domain/accreditation/attainment';
 import type { AttainmentTarget } from '../../domain/accreditation/attainmentTarget';
 import { useLocale } from '../../hooks/useLocale';
 import { describeReach, formatTarget } from '../../i18n/describeAttainment';
+import { formatRatio } from '../../i18n/formatNumbers';
 import { AttainmentTag } from './AttainmentRow';
 
 interface AttainmentCardProps {

@@ -10,7 +10,7 @@ import type { Attainment } from '../../domain/accreditation/attainment';
 import type { AttainmentStatus } from '../../domain/accreditation/attainmentTarget';
 import { useLocale } from '../../hooks/useLocale';
 import { describeReach } from '../../i18n/describeAttainment';
-import { formatRatio } from '../../i18n/describeItemAnalysis';
+import { formatRatio } from '../../i18n/formatNumbers';
 
 const STATUS_TONES: Record<AttainmentStatus, Tone> = {
   met: 'good',

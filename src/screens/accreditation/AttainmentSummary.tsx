@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { StatRow, StatTile } from '../../components/StatTile';
 import type { Attainment } from '../../domain/accreditation/attainment';
 import { useLocale } from '../../hooks/useLocale';
 import { listSummaryFigures } from '../../i18n/describeAttainment';
+import { FigureTiles } from '../analysis/FigureList';
 
 /** `children` is one more StatTile. */
 export function AttainmentSummary({
@@ -10,11 +10,6 @@ export function AttainmentSummary({
   children,
 }: PropsWithChildren<{ attainments: readonly Attainment[] }>) {
   return (
-    <StatRow>
-      {listSummaryFigures(attainments, useLocale()).map(figure => (
-        <StatTile key={figure.label} {...figure} />
-      ))}
-      {children}
-    </StatRow>
+    <FigureTiles figures={listSummaryFigures(attainments, useLocale())}>{children}</FigureTiles>
   );
 }

@@ -1,4 +1,3 @@
-import { formatRatio } from '../../i18n/describeItemAnalysis';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -25,7 +24,7 @@ import type { ItemTally } from '../../domain/accreditation/tallyOutcomePoints';
 import { useLearningAttainment } from '../../hooks/queries/accreditation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
-import { formatPoints } from '../../i18n/formatNumbers';
+import { formatPoints, formatRatio } from '../../i18n/formatNumbers';
 import type { ScreenProps } from '../../navigation/params';
 import { LearningOutcomeDialog } from '../outcomes/LearningOutcomeDialog';
 import { AddEvidenceButtons } from './AddEvidenceButtons';

@@ -1,4 +1,3 @@
-import { formatRatio } from '../../i18n/describeItemAnalysis';
 import { AppText } from '../../components/AppText';
 import { DetailPage } from '../../components/DetailPage';
 import { Notice } from '../../components/Notice';
@@ -13,6 +12,7 @@ import {
 import { useProgramAttainment } from '../../hooks/queries/accreditation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
+import { formatRatio } from '../../i18n/formatNumbers';
 import type { ScreenProps } from '../../navigation/params';
 import { AttainmentCard } from './AttainmentCard';
 import { AttainmentRow } from './AttainmentRow';

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { StatRow, StatTile } from '../../components/StatTile';
@@ -25,12 +26,16 @@ export function FigureList({ figures }: { figures: readonly Figure[] }) {
   );
 }
 
-export function FigureTiles({ figures }: { figures: readonly Figure[] }) {
+export function FigureTiles({
+  figures,
+  children,
+}: PropsWithChildren<{ figures: readonly Figure[] }>) {
   return (
     <StatRow>
       {figures.map(figure => (
         <StatTile key={figure.label} {...figure} />
       ))}
+      {children}
     </StatRow>
   );
 }

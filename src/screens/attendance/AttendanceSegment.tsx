@@ -18,8 +18,8 @@ import { useCourseAttendance } from '../../hooks/queries/attendance';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { describeTurnout } from '../../i18n/describeAttendance';
-import { formatRatio } from '../../i18n/describeItemAnalysis';
 import { formatDayAndTime } from '../../i18n/formatDates';
+import { formatRatio } from '../../i18n/formatNumbers';
 import type { CourseAttendance } from '../../services/attendance/loadAttendance';
 import { StartCard } from './StartCard';
 

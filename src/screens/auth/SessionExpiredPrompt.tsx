@@ -1,6 +1,5 @@
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { PromptDialog } from '../../components/PromptDialog';
 import { useAppServices, useSessionState } from '../../hooks/useAppServices';
 import { useLocale } from '../../hooks/useLocale';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -18,22 +17,13 @@ export function SessionExpiredPrompt() {
   }
 
   return (
-    <Dialog
+    <PromptDialog
       title={t('auth.expired.title')}
-      onClose={dismissPrompt}
-      actions={
-        <>
-          <Button
-            variant="outline"
-            className="grow"
-            label={t('common.notNow')}
-            onPress={dismissPrompt}
-          />
-          <Button className="grow" label={t('auth.signIn')} onPress={openSignIn} />
-        </>
-      }
+      cancelLabel={t('common.notNow')}
+      confirmButton={{ label: t('auth.signIn'), onPress: openSignIn }}
+      onCancel={dismissPrompt}
     >
       <AppText color="muted">{t('auth.expired.message')}</AppText>
-    </Dialog>
+    </PromptDialog>
   );
 }

@@ -5,6 +5,7 @@ import { RichText } from '../../components/RichText';
 import type { QuestionContent } from '../../domain/bank/records';
 import { OPTION_LETTERS } from '../../domain/common/optionLetters';
 import { useLocale } from '../../hooks/useLocale';
+import { listOptionMarkups } from '../../i18n/describeActivity';
 
 export function OptionLetter({ index, isKey }: { index: number; isKey: boolean }) {
   const { t } = useLocale();
@@ -33,7 +34,7 @@ export function OptionLetter({ index, isKey }: { index: number; isKey: boolean }
 /** A whole question as students will see it, with its key marked. */
 export function QuestionContentView({ content }: { content: Omit<QuestionContent, 'points'> }) {
   const { t } = useLocale();
-  const options = content.type === 'tf' ? [t('common.true'), t('common.false')] : content.options;
+  const options = listOptionMarkups(content, t);
   return (
     <View className="gap-2.5">
       <RichText markup={content.stem} />

@@ -8,7 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import { TitleBar } from '../../components/TitleBar';
 import type { QuestionBank } from '../../domain/bank/questionBank';
 import type { Question } from '../../domain/bank/records';
-import { sumBy } from '../../domain/common/collections';
+import { sumPoints } from '../../domain/exam/items';
 import { useQuestionBank } from '../../hooks/queries/bank';
 import { useLocale } from '../../hooks/useLocale';
 import { formatPoints } from '../../i18n/formatNumbers';
@@ -35,7 +35,7 @@ function PickerContent({
   const list = useQuestionList(bank, initialSelectedIds);
   const { selectedQuestions } = list;
   const isOverLimit = selectedQuestions.length > maxCount;
-  const totalPoints = sumBy(selectedQuestions, question => question.points);
+  const totalPoints = sumPoints(selectedQuestions);
 
   if (bank.questions.length === 0) {
     return (

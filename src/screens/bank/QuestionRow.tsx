@@ -8,9 +8,10 @@ import { Icon } from '../../components/Icon';
 import { RichText } from '../../components/RichText';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
-import { listOutcomeCodes, type QuestionBank } from '../../domain/bank/questionBank';
+import type { QuestionBank } from '../../domain/bank/questionBank';
 import { listPictureIds } from '../../domain/bank/questionPictures';
 import type { Question } from '../../domain/bank/records';
+import { listOutcomeCodes } from '../../domain/outcomes/listOutcomeCodes';
 import { useLocale } from '../../hooks/useLocale';
 import { shadows } from '../../theme';
 
@@ -31,7 +32,7 @@ export const QuestionRow = memo(function QuestionRow({
   onLongPress,
 }: QuestionRowProps) {
   const { t } = useLocale();
-  const outcomeCodes = listOutcomeCodes(question, bank.outcomes);
+  const outcomeCodes = listOutcomeCodes(question.outcomeIds, bank.outcomes);
 
   return (
     <Touchable

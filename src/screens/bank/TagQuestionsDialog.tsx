@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { SelectField } from '../../components/SelectField';
-import { collapseWhitespace } from '../../domain/bank/questionRules';
+import { collapseWhitespace } from '../../domain/common/text';
 import { useTagQuestions } from '../../hooks/queries/bank';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLocale } from '../../hooks/useLocale';

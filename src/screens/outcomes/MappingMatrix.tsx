@@ -49,7 +49,7 @@ function WeightCell({ outcome, programOutcome, onPressCell }: WeightCellProps) {
   );
 }
 
-/** The learning outcomes stay in place while the program outcomes scroll sideways. */
+/** The learning outcomes stay fixed while the program outcomes scroll sideways. */
 export function MappingMatrix({ outcomes, programOutcomes, onPressCell }: MappingMatrixProps) {
   const isWide = useIsWideLayout();
   // Both halves of a row need one height, which must grow with the user's text size.

@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { PromptDialog } from '../../components/PromptDialog';
 import { FREE_LIMITS } from '../../domain/plan/plan';
 import { useBaseServices } from '../../hooks/useBaseServices';
 import { useLocale } from '../../hooks/useLocale';
@@ -21,30 +20,16 @@ export function UpgradePrompt() {
   }
 
   return (
-    <Dialog
+    <PromptDialog
       title={t('plan.prompt.title')}
-      onClose={dismissPrompt}
-      actions={
-        <>
-          <Button
-            variant="outline"
-            className="grow"
-            label={t('common.notNow')}
-            onPress={dismissPrompt}
-          />
-          <Button
-            variant="gold"
-            className="grow"
-            label={t('plan.prompt.seePro')}
-            onPress={openPlan}
-          />
-        </>
-      }
+      cancelLabel={t('common.notNow')}
+      confirmButton={{ variant: 'gold', label: t('plan.prompt.seePro'), onPress: openPlan }}
+      onCancel={dismissPrompt}
     >
       <AppText variant="bodyStrong">
         {t(`plan.prompt.limits.${resource}`, { limit: FREE_LIMITS[resource] })}
       </AppText>
       <AppText color="muted">{t('plan.prompt.message', { usedCount, requestedCount })}</AppText>
-    </Dialog>
+    </PromptDialog>
   );
 }

@@ -12,7 +12,7 @@ import { useAccountServices } from '../../hooks/useAccountServices';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { usePreference } from '../../hooks/usePreference';
-import { formatScore } from '../../i18n/formatAnswers';
+import { formatScore } from '../../i18n/formatNumbers';
 import type { PageScan } from '../../services/scanning/createPageReader';
 import { AnswerGrid } from '../grading/sheet/AnswerGrid';
 import { describeResult } from '../grading/sheet/describeResult';

@@ -24,7 +24,7 @@ function SessionEntry({ code }: { code: string }) {
 interface StudentFlowProps {
   /** The typed code or QR token in the current URL. */
   code?: string;
-  /** Set when the first `code` has been traded already. */
+  /** Set when the first `code` has been exchanged already. */
   initialAdmission?: Admission | null;
   navigation: StudentNavigation;
 }

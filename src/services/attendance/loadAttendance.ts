@@ -5,7 +5,9 @@ import {
   DEFAULT_MINIMUM_PERCENT,
   type Register,
 } from '../../domain/attendance/register';
+import type { NumberCorrection } from '../../domain/classroom/records';
 import type { Course, Student } from '../../domain/course/records';
+import { listNumberCorrections } from '../classroom/numberCorrections';
 import { loadRoster } from '../roster/roster';
 import type { Workspace } from '../workspace/createWorkspace';
 import type { RecordReader } from '../workspace/recordReader';
@@ -23,6 +25,7 @@ export interface SessionDetail {
   roster: Student[];
   session: AttendanceSession;
   manualMarks: ManualMark[];
+  numberCorrections: NumberCorrection[];
 }
 
 export async function loadMarkedSessions(
@@ -73,10 +76,11 @@ export async function loadSessionDetail(
 ): Promise<SessionDetail | null> {
   const session = await workspace.getRecord('attendanceSession', sessionId);
   if (!session) return null;
-  const [course, roster, manualMarks] = await Promise.all([
+  const [course, roster, manualMarks, numberCorrections] = await Promise.all([
     workspace.getRecord('course', session.courseId),
     loadRoster(workspace, session.courseId),
     listManualMarks(workspace, session),
+    listNumberCorrections(workspace, session.courseId),
   ]);
-  return course && { course, roster, session, manualMarks };
+  return course && { course, roster, session, manualMarks, numberCorrections };
 }

@@ -1,12 +1,11 @@
 import type { AttendanceMark } from '../../domain/attendance/records';
-import { normalizeStudentNumber } from '../../domain/course/studentNumber';
+import { isSameStudentNumber } from '../../domain/course/studentNumber';
 import type { Workspace } from '../workspace/createWorkspace';
 import type { Transaction } from '../workspace/transaction';
 import { getManualMarkId } from './manualMarks';
 
 function findMark(marks: readonly AttendanceMark[], studentNumber: string) {
-  const number = normalizeStudentNumber(studentNumber);
-  return marks.find(mark => normalizeStudentNumber(mark.studentNumber) === number);
+  return marks.find(mark => isSameStudentNumber(mark.studentNumber, studentNumber));
 }
 
 export async function moveAttendanceMarks(

@@ -4,6 +4,7 @@ import { commonRefusals } from '../../contract/refusal';
 import { toQrMarks } from '../../domain/attendance/toQrMarks';
 import type { ClassroomServices } from '../classroom/classroomServices';
 import { loadRosterHashes } from '../classroom/loadRosterHashes';
+import { listNumberCorrections } from '../classroom/numberCorrections';
 import type { Workspace } from '../workspace/createWorkspace';
 
 interface StartInput {
@@ -37,7 +38,8 @@ function saveEndedSession(
   return workspace.runTransaction(async transaction => {
     const session = await workspace.getRecord('attendanceSession', sessionId);
     if (session?.endedAt !== null) return;
-    transaction.putRecord('attendanceSession', { ...session, endedAt, marks: toQrMarks(marks) });
+    const qrMarks = toQrMarks(marks, await listNumberCorrections(workspace, session.courseId));
+    transaction.putRecord('attendanceSession', { ...session, endedAt, marks: qrMarks });
   });
 }
 

@@ -10,7 +10,7 @@ import { refusalBodySchema } from '../../contract/refusal';
 import type { Language } from '../../domain/common/language';
 import { SECOND_MS } from '../../domain/common/time';
 
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface Backend {
   /** Rejects with ConnectionError or RefusedCallError. */
@@ -72,7 +72,7 @@ export function createBackend({ serverUrl, getLanguage, transport }: BackendOpti
       if (refusal.success) {
         throw new RefusedCallError(refusal.data.code, response.status, refusal.data.message);
       }
-      // A gateway error page or a captive portal answered in place of the server.
+      // A gateway error page or a captive portal answered instead of the server.
       throw new ConnectionError(`${callName} got HTTP ${response.status} with an unknown body`);
     },
   };

@@ -6,7 +6,7 @@ import type { SqlDatabase, SqlStatement } from '../../platform/types/storage';
 import { decodeJson } from '../sync/jsonBytes';
 import { mergeIncoming } from '../sync/recordVersions';
 import { addRecoveryCode, listRecoveryCodes } from '../sync/recoveryCodes';
-import { settleDeletions } from '../sync/settleDeletions';
+import { reconcileDeletions } from '../sync/reconcileDeletions';
 import { UserFacingError } from '../userFacingError';
 import { buildPutContentStatement } from '../workspace/fileContents';
 import type { Replica } from '../workspace/openReplica';
@@ -82,7 +82,7 @@ export async function restoreBackup(replica: Replica, request: RestoreRequest): 
       await mergeIncoming(replica, { records, source: 'backup', transaction, changes });
       return createdAt;
     });
-    await settleDeletions(replica);
+    await reconcileDeletions(replica);
     await addRecoveryCode(replica, request.recoveryCode);
     const lastBackupAt = (await replica.readState('lastBackupAt')) ?? backedUpAt;
     await replica.writeState({ lastBackupAt });

@@ -1,13 +1,14 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { TFunction } from 'i18next';
-import { listOutcomeCodes, type QuestionBank } from '../../domain/bank/questionBank';
+import type { QuestionBank } from '../../domain/bank/questionBank';
 import { formatCsvHeader, formatCsvRow } from '../../domain/bankFormats/csv/formatCsvRow';
 import type { ExportedQuestion } from '../../domain/bankFormats/exportedQuestion';
 import {
   formatMoodleQuestion,
   formatMoodleQuiz,
 } from '../../domain/bankFormats/moodleXml/formatMoodleXml';
+import { listOutcomeCodes } from '../../domain/outcomes/listOutcomeCodes';
 import type { DocumentContext } from '../documents/documentContext';
 import { encodeCsv } from '../documents/encodeCsv';
 import type { RecordReader } from '../workspace/recordReader';
@@ -36,7 +37,7 @@ export async function exportBank(
       const pictures = new Map(
         [...files].map(([id, { mimeType, bytes }]) => [id, { mimeType, base64: toBase64(bytes) }]),
       );
-      const outcomeCodes = listOutcomeCodes(question, outcomes);
+      const outcomeCodes = listOutcomeCodes(question.outcomeIds, outcomes);
       parts.push(formatPart({ ...question, outcomeCodes, pictures }, questions[index - 1]?.topic));
     }
     return parts;

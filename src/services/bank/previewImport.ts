@@ -6,9 +6,9 @@ import {
   type ImportCandidate,
 } from '../../domain/bankFormats/importPreview';
 import { groupBy } from '../../domain/common/collections';
+import { mapWithoutBlocking } from '../mapWithoutBlocking';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
-import { mapWithoutBlocking } from './mapWithoutBlocking';
 import type { BankContents, BankSource, ReadBankOptions } from './readBank';
 
 export interface ImportPreview extends Omit<BankContents, 'questions'> {

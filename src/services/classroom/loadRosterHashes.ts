@@ -1,5 +1,5 @@
 import { hashStudentNumber } from '../../domain/classroom/hashStudentNumber';
-import { createYielder } from '../createYielder';
+import { mapWithoutBlocking } from '../mapWithoutBlocking';
 import { loadRoster } from '../roster/roster';
 import type { Workspace } from '../workspace/createWorkspace';
 
@@ -9,11 +9,6 @@ export async function loadRosterHashes(
   courseId: string,
   sessionId: string,
 ): Promise<string[]> {
-  const yieldIfDue = createYielder();
-  const hashes: string[] = [];
-  for (const { number } of await loadRoster(workspace, courseId)) {
-    hashes.push(hashStudentNumber(sessionId, number));
-    await yieldIfDue();
-  }
-  return hashes;
+  const roster = await loadRoster(workspace, courseId);
+  return mapWithoutBlocking(roster, ({ number }) => hashStudentNumber(sessionId, number));
 }

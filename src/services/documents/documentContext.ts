@@ -11,6 +11,6 @@ export interface DocumentContext extends PrintSettings {
   loadFont: FontLoader;
   /** Await this between units of work: it lets the screen draw, and rejects after Cancel. */
   reportProgress(completedCount: number, totalCount: number): Promise<void>;
-  /** Names characters that the document's font lacks, so that the user hears before printing. */
+  /** Names characters that the document's font lacks, so that the user is warned before printing. */
   reportMissingCharacters(characters: Iterable<string>): void;
 }

@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES, MEGABYTE } from '../../domain/common/fileLimits';
-import type { FileContent, PickedFile } from '../../platform/types/files';
+import type { FileAccess, FileContent, PickedFile } from '../../platform/types/files';
 import { UserFacingError } from '../userFacingError';
 
 /** Reads `file` unless it is larger than `maxBytes`, and deletes its temporary copy. */
@@ -18,4 +18,10 @@ export async function readPickedFile(
   } finally {
     await file.release();
   }
+}
+
+/** Opens the file browser and reads the chosen file. Resolves null when the user cancels. */
+export async function pickAndReadFile(files: FileAccess): Promise<FileContent | null> {
+  const [file] = await files.pickFiles();
+  return file ? readPickedFile(file) : null;
 }

@@ -1,5 +1,4 @@
 import { isFullScore } from '../../domain/analysis/ranking';
-import { toDecimal } from '../../domain/common/points';
 import {
   computeAggregates,
   computeQuizOutcome,
@@ -16,12 +15,10 @@ import {
   listOptionLabels,
 } from '../../i18n/describeActivity';
 import { formatDayAndTime } from '../../i18n/formatDates';
-import { formatNumber, formatPercent, formatPoints } from '../../i18n/formatNumbers';
-import type { DocumentContext } from '../documents/documentContext';
+import { formatMeanPoints, formatPercent, formatPoints } from '../../i18n/formatNumbers';
+import type { Locale } from '../../i18n/types';
 import type { Report, ReportBlock } from '../documents/report/types';
 import type { EndedActivity } from './activities';
-
-type Locale = Pick<DocumentContext, 't' | 'language'>;
 
 function buildParticipationFigure({ responses, rosterCount }: LiveResult, { t }: Locale) {
   const value = rosterCount > 0 ? `${responses.length} / ${rosterCount}` : String(responses.length);
@@ -86,7 +83,7 @@ function buildQuizBlocks({ activity, result }: EndedActivity, locale: Locale): R
   const { rankedEntries, averagePoints, maxPoints } = quiz;
   if (averagePoints === null) return [{ kind: 'paragraph', text: t('results.empty.title') }];
 
-  const average = formatNumber(toDecimal(averagePoints), language);
+  const average = formatMeanPoints(averagePoints, language);
   const fullScorers = rankedEntries.filter(({ points }) => isFullScore({ points, maxPoints }));
   const figures = [
     buildParticipationFigure(result, locale),

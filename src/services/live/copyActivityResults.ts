@@ -1,8 +1,10 @@
 import { classroomEndpoints } from '../../contract/classroom';
 import { liveEndpoints } from '../../contract/live';
 import type { ActivityMonitor } from '../../contract/liveSchemas';
+import { applyNumberCorrections } from '../../domain/classroom/applyNumberCorrections';
 import { buildResult } from '../../domain/live/buildResult';
 import type { ClassroomServices } from '../classroom/classroomServices';
+import { listNumberCorrections } from '../classroom/numberCorrections';
 import { loadRoster } from '../roster/roster';
 import type { Workspace } from '../workspace/createWorkspace';
 
@@ -24,7 +26,11 @@ export function saveActivityResults(
     const responses = participants.flatMap(({ number, name, submittedAt, answers }) =>
       submittedAt !== null && answers ? { number, name, submittedAt, answers } : [],
     );
-    const result = buildResult(responses, await loadRoster(workspace, courseId));
+    const corrections = await listNumberCorrections(workspace, courseId);
+    const result = buildResult(
+      applyNumberCorrections(responses, corrections),
+      await loadRoster(workspace, courseId),
+    );
     transaction.putRecord('liveResult', { ...result, id: activityId, courseId, startedAt });
   });
 }

@@ -1,5 +1,5 @@
 import { accountEndpoints } from '../../contract/account';
-import { outlastsPlan, type Plan } from '../../domain/plan/plan';
+import { expiresAfterPlan, type Plan } from '../../domain/plan/plan';
 import type { Billing } from '../../platform/types/billing';
 import type { Session } from '../backend/createSession';
 
@@ -20,6 +20,6 @@ export async function redeemPurchase(
 /** Fetches the plan, and passes on a renewal or an interrupted purchase that the store knows of. */
 export async function refreshPlan(session: Session, billing: Billing | undefined): Promise<Plan> {
   const { id, plan } = await session.reloadAccount();
-  if (!billing || !outlastsPlan(await billing.getPlan(id), plan)) return plan;
+  if (!billing || !expiresAfterPlan(await billing.getPlan(id), plan)) return plan;
   return (await redeemPurchase(session, billing, 'restore')) ?? plan;
 }

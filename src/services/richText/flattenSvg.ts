@@ -55,7 +55,7 @@ function outlineElement(element: LiteElement): Outline {
   ];
 }
 
-function placeGlyph(pathData: string, [a, b, c, d, e, f]: Matrix): string {
+function positionGlyph(pathData: string, [a, b, c, d, e, f]: Matrix): string {
   const key = `${a} ${b} ${d} ${pathData}`;
   let glyph = glyphCache.get(key);
   if (glyph === undefined) {
@@ -82,7 +82,7 @@ function flattenElement(element: LiteElement, outerMatrix: Matrix, clip?: ClipCo
   const matrix = transform ? applyTransform(outerMatrix, transform) : outerMatrix;
   if (kind === 'g') return flattenSvg(element, matrix, clip);
   if (kind === 'svg') return flattenViewport(element, matrix);
-  if (kind === 'path' && !clip) return placeGlyph(attributes.d, matrix);
+  if (kind === 'path' && !clip) return positionGlyph(attributes.d, matrix);
 
   const pathData = formatOutline(outlineElement(element), point => {
     const transformed = transformPoint(matrix, point);

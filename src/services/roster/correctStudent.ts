@@ -1,7 +1,8 @@
 import type { Student } from '../../domain/course/records';
 import { getStudentId, type RosterEntry } from '../../domain/course/roster';
-import { normalizeStudentNumber } from '../../domain/course/studentNumber';
+import { isSameStudentNumber } from '../../domain/course/studentNumber';
 import { moveAttendanceMarks } from '../attendance/moveAttendanceMarks';
+import { putNumberCorrection } from '../classroom/numberCorrections';
 import { moveStudentResults } from '../grading/moveStudentResults';
 import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
@@ -9,16 +10,12 @@ import type { Transaction } from '../workspace/transaction';
 
 type NumberChange = Parameters<typeof moveStudentResults>[2];
 
-function isSameNumber(first: string, second: string): boolean {
-  return normalizeStudentNumber(first) === normalizeStudentNumber(second);
-}
-
 async function moveLiveResponses(
   workspace: Workspace,
   transaction: Transaction,
   { courseId, fromNumber, toNumber }: NumberChange,
 ): Promise<void> {
-  const isMoved = (entry: RosterEntry) => isSameNumber(entry.number, fromNumber);
+  const isMoved = (entry: RosterEntry) => isSameStudentNumber(entry.number, fromNumber);
   const renumberEntry = <Entry extends RosterEntry>(entry: Entry) =>
     isMoved(entry) ? { ...entry, number: toNumber } : entry;
   for (const result of await workspace.listRecords('liveResult', { courseId })) {
@@ -51,5 +48,6 @@ export function correctStudent(
     await moveStudentResults(workspace, transaction, change);
     await moveAttendanceMarks(workspace, transaction, change);
     await moveLiveResponses(workspace, transaction, change);
+    await putNumberCorrection(workspace, transaction, change);
   });
 }

@@ -50,9 +50,10 @@ export function startAppLock(options: AppLockOptions) {
 
   const stop = options.subscribeToForeground(isInForeground => {
     // The absolute value, so that setting the clock back does not skip the lock.
-    const awayMs = leftForegroundAt === null ? 0 : Math.abs(clock.now() - leftForegroundAt);
+    const backgroundDurationMs =
+      leftForegroundAt === null ? 0 : Math.abs(clock.now() - leftForegroundAt);
     leftForegroundAt = isInForeground ? null : (leftForegroundAt ?? clock.now());
-    const mustLock = isEnabled() && isInForeground && awayMs >= BACKGROUND_TIMEOUT_MS;
+    const mustLock = isEnabled() && isInForeground && backgroundDurationMs >= BACKGROUND_TIMEOUT_MS;
     store.setState(({ isLocked }) => ({
       isLocked: isLocked || mustLock,
       isInBackground: isEnabled() && !isInForeground,

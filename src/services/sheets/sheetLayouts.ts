@@ -8,7 +8,7 @@ import { UserFacingError } from '../userFacingError';
 import type { Workspace } from '../workspace/createWorkspace';
 import type { RecordReader } from '../workspace/recordReader';
 
-/** Returns the layouts of every exam, so that the reader can name the exam of a stray sheet. */
+/** Returns the layouts of every exam, so that the reader can name the exam that a refused sheet belongs to. */
 export function loadSheetLayouts(workspace: RecordReader): Promise<SheetLayout[]> {
   return workspace.listRecords('sheetLayout');
 }

@@ -17,7 +17,7 @@ export type AnswerDraft = z.infer<typeof answerDraftSchema>;
 
 export const storedDraft = defineStoredValue('answerDraft', answerDraftSchema);
 
-/** A ranking starts in a random order, so that the written order does not sway the class. */
+/** A ranking starts in a random order, so that the written order does not bias the answers. */
 export function createInitialAnswers(prompts: readonly Prompt[], random: RandomSource): Answer[] {
   return prompts.map(({ type, options }) =>
     type === 'order' ? shuffleItems(createRange(options.length), random) : null,

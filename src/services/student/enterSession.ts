@@ -22,7 +22,7 @@ interface StudentServices {
 }
 
 /**
- * Trades `code` for a join token. When that fails for the code of the last visit, its token is
+ * Exchanges `code` for a join token. When that fails for the code of the last visit, its token is
  * used, so that a reload after the session has ended still shows the student's result.
  */
 export async function enterSession(

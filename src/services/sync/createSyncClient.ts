@@ -100,7 +100,7 @@ export function createSyncClient({ replica, platform, callEndpoint, createId }: 
     } catch (error) {
       // On a slow link, concurrent chunks all time out where one alone would not.
       concurrency = 1;
-      // The server's word alone never deletes this device's copy.
+      // A server response alone never deletes this device's copy.
       if (isRefusedWith(error, syncRefusals.workspaceGone)) {
         await removeLink({ isRemovedFromServer: true });
       }

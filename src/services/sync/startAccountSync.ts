@@ -3,7 +3,7 @@ import type { DeviceServices } from '../createDeviceServices';
 import type { Replica } from '../workspace/openReplica';
 import { startSyncService, type SyncService } from './startSyncService';
 
-/** Starts sync for the account at `address`, and wakes it whenever the server may be back. */
+/** Starts sync for the account at `address`, and triggers it whenever the server may be reachable again. */
 export async function startAccountSync(
   services: DeviceServices,
   replica: Replica,

@@ -16,7 +16,7 @@ export interface PlanLimitOptions {
   getPlan(): Plan;
 }
 
-/** The one place where free-tier limits are enforced. Every transaction passes through it. */
+/** The only enforcement of free-tier limits. Every transaction passes through it. */
 export function createPlanLimits(
   reader: RecordReader,
   { clock, deviceId, getPlan }: PlanLimitOptions,

@@ -15,12 +15,13 @@ import { buildGradingInput, buildMarkedResult } from '../../support/buildGrading
 import {
   buildGeneration,
   buildItem,
+  buildLearningOutcome,
+  buildProgramOutcome,
   buildStudent,
   buildWrittenItem,
   COURSE_ID,
   EXAM_ID,
 } from '../../support/buildRecords';
-import { buildLearningOutcome, buildProgramOutcome } from '../../support/createAssessedCourse';
 
 /** Every key is A. A dash is a blank. */
 function buildExam(items: ExamItem[], marksByStudent: Record<string, string>) {

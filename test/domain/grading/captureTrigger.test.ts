@@ -33,7 +33,7 @@ it('does not capture again while the sheet drifts in view', () => {
   expect(countCaptures([0, 0, 0, 0, 30, 30, 30, 30, 30, 30])).toBe(1);
 });
 
-it('captures the next sheet in the same place after a hand covered a marker', () => {
+it('captures the next sheet at the same position after a hand covered a marker', () => {
   expect(countCaptures([0, 0, 0, 0, null, 0, 0, 0, 0])).toBe(2);
 });
 

@@ -34,7 +34,7 @@ it('keeps a named sheet whose marks differ', () => {
   expect(isDuplicate(buildScan('new', ['A', 'C'], false))).toBe(false);
 });
 
-it('keeps a hand-filled sheet with the same marks, which may be a classmate’s slip', () => {
+it('keeps a hand-filled sheet with the same marks, which may be a classmate’s mismarked sheet', () => {
   const isDuplicate = createDuplicateDetector([buildScan('saved', ['A', 'B'], true)]);
   expect(isDuplicate(buildScan('new', ['A', 'B'], true))).toBe(false);
 });

@@ -15,21 +15,19 @@ import { previewImport } from '../../../src/services/bank/previewImport';
 import { addQuestions, deleteQuestions, listQuestions } from '../../../src/services/bank/questions';
 import type { BankSource } from '../../../src/services/bank/readBank';
 import { createTestPicture, readTestBank } from '../../support/banks';
-import { buildCourse, buildQuestion, COURSE_ID } from '../../support/buildRecords';
+import {
+  buildCourse,
+  buildLearningOutcome,
+  buildQuestion,
+  COURSE_ID,
+} from '../../support/buildRecords';
 import { createDocumentContext } from '../../support/createDocumentContext';
 import { createTestWorkspace } from '../../support/createTestWorkspace';
 import { markupArbitrary } from '../../support/markupArbitrary';
 import { nodeImageCodec } from '../../support/nodeImageCodec';
 
 const DEFAULT_TAGS = { topic: '', week: 1, outcomeIds: [] };
-const OUTCOME = {
-  id: 'lo1',
-  courseId: COURSE_ID,
-  code: 'LO1',
-  text: 'Evaluate limits',
-  programOutcomeWeights: {},
-  updatedAt: 0,
-};
+const OUTCOME = buildLearningOutcome('LO1', { id: 'lo1', text: 'Evaluate limits' });
 const QUESTIONS = [
   buildQuestion('q1', {
     stem: 'Area of $f$?\n![Graph](picture:f1 160x80)',

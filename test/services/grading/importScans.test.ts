@@ -78,10 +78,13 @@ it.each(['broken.pdf', 'broken.jpg'])(
 it('refuses another exam’s sheet with that exam’s name', async () => {
   const { importFiles, drawSheet, printExam } = await createImportFixture();
   const photo = await nodeImageCodec.encodeJpeg(drawSheet({}, 0, await printExam('Final')), 80);
-  expect(await importFiles([buildPickedFile('stray.jpg', photo)])).toMatchObject({
+  expect(await importFiles([buildPickedFile('other-exam.jpg', photo)])).toMatchObject({
     pageCounts: { saved: 0 },
     rejects: [
-      { fileName: 'stray.jpg', refusal: { cause: 'other-exam', otherExamName: 'MAT101 Final' } },
+      {
+        fileName: 'other-exam.jpg',
+        refusal: { cause: 'other-exam', otherExamName: 'MAT101 Final' },
+      },
     ],
   });
 });

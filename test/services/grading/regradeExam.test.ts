@@ -4,7 +4,7 @@ import {
   previewRegrade,
   type RegradeRequest,
 } from '../../../src/domain/grading/previewRegrade';
-import { formatScore } from '../../../src/i18n/formatAnswers';
+import { formatScore } from '../../../src/i18n/formatNumbers';
 import { regradeExam } from '../../../src/services/grading/regradeExam';
 import { createScanningFixture } from '../../support/createScanningFixture';
 

@@ -74,7 +74,7 @@ describe('two sheets with one number', () => {
     expect((await loadExam()).gradedResults).toMatchObject([clashing, clashing]);
   });
 
-  it('settles both when the first turns out to be someone else’s', async () => {
+  it('resolves both when the first turns out to be someone else’s', async () => {
     const { workspace, examId, first, loadExam } = await createClash();
     await editResult(workspace, {
       resultId: first.id,

@@ -2,7 +2,7 @@ import { createAccountRoutes } from '../../../server/features/account/routes';
 import type { AccountStore } from '../../../server/features/account/store';
 import type { Feature, ServerContext } from '../../../server/context';
 import { createSyncRoutes } from '../../../server/features/sync/routes';
-import { outlastsPlan, type Plan } from '../../../src/domain/plan/plan';
+import { expiresAfterPlan, type Plan } from '../../../src/domain/plan/plan';
 import type { MemoryAccounts } from './auth';
 import { createMemorySyncStore } from './sync';
 
@@ -15,7 +15,7 @@ export function createMemoryAccountFeatures(
     async extendPro(accountId, expiresAt) {
       const account = accountsById.get(accountId);
       const plan: Plan = { tier: 'pro', expiresAt };
-      if (account && outlastsPlan(plan, account.plan)) account.plan = plan;
+      if (account && expiresAfterPlan(plan, account.plan)) account.plan = plan;
     },
     async deleteAccount(accountId) {
       accountsById.delete(accountId);

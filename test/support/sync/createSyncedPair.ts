@@ -3,6 +3,7 @@ import type { RecordKind, RecordsByKind } from '../../../src/domain/workspace/re
 import type { Workspace } from '../../../src/services/workspace/createWorkspace';
 import {
   buildCourse,
+  buildGeneratedExam,
   buildGeneration,
   buildItem,
   buildQuestion,
@@ -53,15 +54,7 @@ export async function fillWorkspace(device: Device): Promise<void> {
   await putRecord(device, 'course', buildCourse());
   await putRecord(device, 'student', STUDENT);
   await editStem(device, 'Original');
-  await putRecord(device, 'exam', {
-    id: EXAM_ID,
-    courseId: COURSE_ID,
-    name: 'Midterm',
-    date: '2027-04-12',
-    bookletCount: 1,
-    currentGenerationId: generation.id,
-    createdAt: 0,
-  });
+  await putRecord(device, 'exam', buildGeneratedExam(generation));
   await putRecord(device, 'examGeneration', generation);
   await putPicture(device, 'picture');
 }

@@ -1,6 +1,6 @@
-import { collapseWhitespace } from '../../bank/questionRules';
 import { DIFFICULTIES, QUESTION_TYPES } from '../../bank/records';
 import { parsePoints } from '../../common/points';
+import { collapseWhitespace } from '../../common/text';
 import { readDelimitedText } from '../../files/readDelimitedText';
 import { formatPicture, replacePictures } from '../../richText/pictureMarkup';
 import { parseTruthValue, resolveWrittenKey } from '../sourceAnswers';

@@ -70,7 +70,7 @@ function buildSeparateBooklet(
   return { ok: true, value: { ownItems, entries } };
 }
 
-/** The order gives the booklet's key. A typed `key` is checked against it, which catches slips. */
+/** The order gives the booklet's key. A typed `key` is checked against it, which catches typing errors. */
 function buildLinkedBooklet(
   { key, orderText }: { key: number[]; orderText: string },
   values: KeyOnlyValues,

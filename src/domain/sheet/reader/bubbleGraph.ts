@@ -33,7 +33,7 @@ function buildBubbleGraph(groups: BubbleGroup[]): BubbleGraph {
   return { bubbles, neighbourIndexes, indexesByGroup };
 }
 
-/** Cached, since every sheet of a pile has the same `groups`. */
+/** Cached, since every sheet of a batch has the same `groups`. */
 export function getBubbleGraph(groups: BubbleGroup[]): BubbleGraph {
   const graph = graphsByGroups.get(groups) ?? buildBubbleGraph(groups);
   graphsByGroups.set(groups, graph);

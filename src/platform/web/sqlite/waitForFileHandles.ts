@@ -1,3 +1,5 @@
+import { waitForDelay } from '../../../domain/common/time';
+
 const RETRY_DELAY_MS = 100;
 const MAX_ATTEMPTS = 100;
 
@@ -23,7 +25,7 @@ export async function waitForFileHandles(attemptNumber = 1): Promise<void> {
     await openEveryFile(root);
   } catch (error) {
     if (attemptNumber === MAX_ATTEMPTS) throw error;
-    await new Promise(resolve => setTimeout(resolve, RETRY_DELAY_MS));
+    await waitForDelay(RETRY_DELAY_MS);
     await waitForFileHandles(attemptNumber + 1);
   }
 }

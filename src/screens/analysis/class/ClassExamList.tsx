@@ -8,8 +8,7 @@ import type { ClassReport } from '../../../domain/analysis/classReport';
 import { getMeanRatio } from '../../../domain/analysis/rankExam';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
-import { formatPercent } from '../../../i18n/formatNumbers';
+import { formatPercent, formatRatio } from '../../../i18n/formatNumbers';
 import { ExamWeightsDialog } from './ExamWeightsDialog';
 
 export function ClassExamList({ report }: { report: ClassReport }) {

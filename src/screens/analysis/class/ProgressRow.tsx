@@ -8,11 +8,8 @@ import {
 } from '../../../domain/analysis/studentProgress';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useLocale } from '../../../hooks/useLocale';
-import {
-  formatOverall,
-  formatStanding,
-  getStudentName,
-} from '../../../i18n/describeStudentProgress';
+import { formatStanding, getStudentName } from '../../../i18n/describeStudentProgress';
+import { formatRatio } from '../../../i18n/formatNumbers';
 import { StudentTags } from '../StudentTags';
 
 const MAX_LISTED_EXAM_COUNT = 3;
@@ -44,7 +41,9 @@ export function ProgressRow({ progress, hasRoster, onPress }: ProgressRowProps) 
             </View>
           )}
           <View className={isWide ? 'min-w-20 items-end' : 'items-end'}>
-            <AppText variant="heading">{formatOverall(progress, locale)}</AppText>
+            <AppText variant="heading">
+              {formatRatio(progress.overallRatio, locale.language)}
+            </AppText>
             {isOverallProvisional(progress) && (
               <AppText variant="caption" color="muted">
                 {locale.t('analysis.class.provisional')}

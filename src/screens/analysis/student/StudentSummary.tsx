@@ -9,14 +9,14 @@ import { getMeanRatio } from '../../../domain/analysis/rankExam';
 import { getScoreRatio } from '../../../domain/analysis/ranking';
 import type { StudentExam, StudentProgress } from '../../../domain/analysis/studentProgress';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatRatio, type Locale } from '../../../i18n/describeItemAnalysis';
 import {
   formatStanding,
   getStudentName,
   listStudentFigures,
   listStudentOutcomeBars,
 } from '../../../i18n/describeStudentProgress';
-import { formatScore } from '../../../i18n/formatAnswers';
+import { formatRatio, formatScore } from '../../../i18n/formatNumbers';
+import type { Locale } from '../../../i18n/types';
 import { ChartCard } from '../ChartCard';
 import { FigureTiles } from '../FigureList';
 import { StudentTags } from '../StudentTags';

@@ -8,7 +8,7 @@ import type { RegisterRow } from '../../../domain/attendance/register';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useLocale } from '../../../hooks/useLocale';
 import { describeRegisterRow } from '../../../i18n/describeAttendance';
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
+import { formatRatio } from '../../../i18n/formatNumbers';
 import { StatusCell } from './StatusCell';
 
 interface RegisterRowViewProps {

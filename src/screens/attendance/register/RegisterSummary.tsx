@@ -2,12 +2,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { StatRow, StatTile } from '../../../components/StatTile';
 import type { Register } from '../../../domain/attendance/register';
 import type { Course } from '../../../domain/course/records';
 import { useSetMinimumPercent } from '../../../hooks/queries/attendance';
 import { useLocale } from '../../../hooks/useLocale';
 import { listRegisterFigures } from '../../../i18n/describeAttendance';
+import { FigureTiles } from '../../analysis/FigureList';
 import { StepperDialog } from '../StepperDialog';
 
 export function RegisterSummary({ course, register }: { course: Course; register: Register }) {
@@ -30,11 +30,7 @@ export function RegisterSummary({ course, register }: { course: Course; register
           />
         }
       />
-      <StatRow>
-        {listRegisterFigures(register, locale).map(figure => (
-          <StatTile key={figure.label} {...figure} />
-        ))}
-      </StatRow>
+      <FigureTiles figures={listRegisterFigures(register, locale)} />
       {isEditing && (
         <StepperDialog
           title={t('attendance.minimum.title')}

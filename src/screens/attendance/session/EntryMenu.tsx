@@ -50,7 +50,7 @@ export function EntryMenu({ session, entry, onSetStatus, onClose }: EntryMenuPro
       label: t('attendance.release.action'),
       description: t('attendance.release.hint'),
       isDestructive: true,
-      onPress: () => releaseMark.mutate(number, { onSuccess }),
+      onPress: () => releaseMark.mutate(mark.enteredNumber ?? number, { onSuccess }),
     });
   }
   return <ActionMenu title={`${name} (${number})`} actions={actions} onClose={onClose} />;

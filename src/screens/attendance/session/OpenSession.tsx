@@ -40,7 +40,10 @@ export function OpenSession({ detail: storedDetail }: { detail: SessionDetail })
   const detail = useMemo(
     () => ({
       ...storedDetail,
-      session: { ...storedDetail.session, marks: toQrMarks(serverMarks ?? []) },
+      session: {
+        ...storedDetail.session,
+        marks: toQrMarks(serverMarks ?? [], storedDetail.numberCorrections),
+      },
     }),
     [storedDetail, serverMarks],
   );

@@ -5,8 +5,9 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { ListRow } from '../../../components/ListRow';
 import { SelectField } from '../../../components/SelectField';
-import { listOutcomeCodes, type QuestionBank } from '../../../domain/bank/questionBank';
+import type { QuestionBank } from '../../../domain/bank/questionBank';
 import type { QuestionTags } from '../../../domain/bank/records';
+import { listOutcomeCodes } from '../../../domain/outcomes/listOutcomeCodes';
 import { useLocale } from '../../../hooks/useLocale';
 import { listWeekOptions } from '../selectOptions';
 import { OutcomesField, TopicField } from '../TagFields';
@@ -22,7 +23,8 @@ export function DefaultTagFields({ bank, value, onChange }: DefaultTagFieldsProp
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('imports.tags.title');
-  const outcomes = listOutcomeCodes(value, bank.outcomes).join(', ') || t('imports.tags.noOutcome');
+  const outcomes =
+    listOutcomeCodes(value.outcomeIds, bank.outcomes).join(', ') || t('imports.tags.noOutcome');
   const summary = [value.topic, t('common.week', { week: value.week }), outcomes].filter(Boolean);
   return (
     <>

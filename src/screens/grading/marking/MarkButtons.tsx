@@ -9,7 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { Points } from '../../../domain/common/points';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatScore } from '../../../i18n/formatAnswers';
+import { formatScore } from '../../../i18n/formatNumbers';
 import { PartPointsDialog } from './PartPointsDialog';
 
 const CHOICES = [

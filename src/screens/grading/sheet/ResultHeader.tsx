@@ -5,7 +5,7 @@ import type { GradedResult } from '../../../domain/grading/gradeExam';
 import { hasClearNumber } from '../../../domain/grading/joinResults';
 import { isScoreComplete } from '../../../domain/grading/scoreResult';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatPoints } from '../../../i18n/formatNumbers';
+import { formatPoints, NO_VALUE } from '../../../i18n/formatNumbers';
 import { describeResult } from './describeResult';
 
 interface ResultProps {
@@ -20,7 +20,7 @@ export function ScoreText({
   return (
     <View className="items-end">
       <AppText variant={variant}>
-        {result.booklet ? formatPoints(score.points, language) : '–'}
+        {result.booklet ? formatPoints(score.points, language) : NO_VALUE}
         <AppText variant="smallStrong" color="muted">
           {`/${formatPoints(score.maxPoints, language)}`}
         </AppText>

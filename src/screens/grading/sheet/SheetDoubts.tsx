@@ -13,7 +13,7 @@ import type { SheetProps } from './editableSheet';
 import { NumberEditor } from './NumberEditor';
 
 /**
- * A panel for each doubt. A resolved panel stays in place, so that a slip can be corrected and a
+ * A panel for each doubt. A resolved panel stays mounted, so that a mistake can be corrected and a
  * double tap cannot answer the next one. Give it a `key` for each sheet.
  */
 export function SheetDoubts({ sheet }: SheetProps) {

@@ -4,8 +4,8 @@ import { AppText } from '../../../components/AppText';
 import type { GradedResult } from '../../../domain/grading/gradeExam';
 import type { DisplayedPicture } from '../../../hooks/queries/grading';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatScore } from '../../../i18n/formatAnswers';
 import { formatDayAndTime } from '../../../i18n/formatDates';
+import { formatScore } from '../../../i18n/formatNumbers';
 import { FieldCrop } from './SheetCrop';
 
 interface SheetSummaryProps {

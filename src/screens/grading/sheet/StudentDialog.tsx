@@ -6,8 +6,8 @@ import { Dialog } from '../../../components/Dialog';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { Tag } from '../../../components/Tag';
-import { foldText } from '../../../domain/common/text';
-import { normalizeStudentNumber, studentNumberSchema } from '../../../domain/course/studentNumber';
+import { createRosterSearch } from '../../../domain/course/roster';
+import { isSameStudentNumber, studentNumberSchema } from '../../../domain/course/studentNumber';
 import type { GradedExam } from '../../../domain/grading/gradeExam';
 import { listMissingStudents } from '../../../domain/grading/missingStudents';
 import type { DisplayedPicture } from '../../../hooks/queries/grading';
@@ -32,18 +32,14 @@ export function StudentDialog({ gradedExam, picture, onSelect, onClose }: Studen
     [gradedExam],
   );
   const { roster } = gradedExam;
-  const foldedSearch = foldText(searchText.trim());
-  const matches = roster
-    .filter(({ name, number }) => foldText(`${name} ${number}`).includes(foldedSearch))
-    .sort(
-      (first, second) => Number(missingStudents.has(second)) - Number(missingStudents.has(first)),
-    );
+  const searchRoster = useMemo(() => createRosterSearch(roster), [roster]);
+  const matches = searchRoster(searchText).sort(
+    (first, second) => Number(missingStudents.has(second)) - Number(missingStudents.has(first)),
+  );
   const typedNumber = studentNumberSchema.safeParse(searchText).data ?? '';
   const isNewNumber =
     (roster.length === 0 ? typedNumber !== '' : /\d/.test(typedNumber)) &&
-    !matches.some(
-      ({ number }) => normalizeStudentNumber(number) === normalizeStudentNumber(typedNumber),
-    );
+    !matches.some(({ number }) => isSameStudentNumber(number, typedNumber));
   const hiddenCount = matches.length - MAX_VISIBLE_STUDENTS;
 
   function selectNumber(studentNumber: string) {

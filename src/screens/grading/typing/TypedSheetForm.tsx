@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useLocale } from '../../../hooks/useLocale';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { formatScore } from '../../../i18n/formatAnswers';
+import { formatScore } from '../../../i18n/formatNumbers';
 import { describeResult } from '../sheet/describeResult';
 import { listSheetItems } from '../sheet/editableSheet';
 import { useDraftSaving } from '../sheet/useDraftSaving';

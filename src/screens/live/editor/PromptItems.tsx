@@ -60,7 +60,7 @@ function OptionFields({ control, itemIndex }: { control: ActivityControl; itemIn
   );
 }
 
-/** The questions of a poll, a word cloud or a ranking, which are edited in place. */
+/** The questions of a poll, a word cloud or a ranking, which are edited inline. */
 export function PromptItems({ control, kind }: { control: ActivityControl; kind: UnscoredKind }) {
   const { t } = useLocale();
   const { fields, append, move, remove } = useFieldArray({ control, name: 'items' });

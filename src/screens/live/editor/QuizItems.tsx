@@ -12,12 +12,12 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Tag } from '../../../components/Tag';
 import type { QuestionContent } from '../../../domain/bank/records';
 import { type Points, toDecimal } from '../../../domain/common/points';
+import { sumPoints } from '../../../domain/exam/items';
 import {
   fromItemFormValues,
   shuffleOptions,
   toItemFormValues,
 } from '../../../domain/live/activityForm';
-import { sumPoints } from '../../../domain/live/answerRules';
 import { MAX_ITEM_COUNT } from '../../../domain/live/limits';
 import { useQuestionBank } from '../../../hooks/queries/bank';
 import { useLocale } from '../../../hooks/useLocale';

@@ -7,7 +7,7 @@ import { Tag } from '../../../components/Tag';
 import type { ActivityMonitor } from '../../../contract/liveSchemas';
 import type { Points } from '../../../domain/common/points';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatScore } from '../../../i18n/formatAnswers';
+import { formatScore } from '../../../i18n/formatNumbers';
 
 export type Participant = ActivityMonitor['participants'][number];
 

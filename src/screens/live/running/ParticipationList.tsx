@@ -5,8 +5,8 @@ import { Notice } from '../../../components/Notice';
 import { PageList } from '../../../components/PageList';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { foldText } from '../../../domain/common/text';
-import { sumPoints } from '../../../domain/live/answerRules';
+import { createRosterSearch } from '../../../domain/course/roster';
+import { sumPoints } from '../../../domain/exam/items';
 import type { LiveActivity } from '../../../domain/live/records';
 import { useReleaseNumber } from '../../../hooks/queries/live';
 import { useFeedback } from '../../../hooks/useFeedback';
@@ -26,10 +26,8 @@ export function ParticipationList({ activity, participants, header }: Participat
   const { requestConfirmation } = useFeedback();
   const releaseNumber = useReleaseNumber(activity.id);
   const [searchText, setSearchText] = useState('');
-  const query = foldText(searchText.trim());
-  const matches = query
-    ? participants.filter(({ name, number }) => foldText(`${name} ${number}`).includes(query))
-    : participants;
+  const isSearching = searchText !== '';
+  const matches = isSearching ? createRosterSearch(participants)(searchText) : participants;
 
   async function confirmRelease({ name, number }: Participant) {
     const isConfirmed = await requestConfirmation({
@@ -50,7 +48,7 @@ export function ParticipationList({ activity, participants, header }: Participat
         <>
           {header}
           <SectionHeading title={t('live.running.participants')} />
-          {(participants.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
+          {(participants.length >= MIN_SEARCHABLE_COUNT || isSearching) && (
             <SearchField
               label={t('results.search')}
               value={searchText}
@@ -69,7 +67,7 @@ export function ParticipationList({ activity, participants, header }: Participat
         </GroupedRow>
       )}
       emptyState={
-        query ? (
+        isSearching ? (
           <Notice tone="surface" message={t('common.noMatches')} />
         ) : (
           <Notice tone="neutral" icon={Hourglass} message={t('live.running.waiting')} />

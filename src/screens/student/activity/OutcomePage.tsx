@@ -6,10 +6,9 @@ import { Notice } from '../../../components/Notice';
 import { StatRow, StatTile } from '../../../components/StatTile';
 import type { StudentStatus } from '../../../contract/liveSchemas';
 import { isFullScore } from '../../../domain/analysis/ranking';
-import { toDecimal } from '../../../domain/common/points';
 import type { RosterEntry } from '../../../domain/course/roster';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatNumber, formatPoints } from '../../../i18n/formatNumbers';
+import { formatMeanPoints, formatNumber, formatScore } from '../../../i18n/formatNumbers';
 import { AnotherCodeButton } from '../PendingPage';
 import { ReceiptCard } from '../ReceiptCard';
 import { StudentPage } from '../StudentPage';
@@ -26,7 +25,7 @@ function ScoreCard({ name, score }: { name: string; score: Score }) {
         {t('student.outcome.yourScore')}
       </AppText>
       <AppText variant="custom" className="font-display text-[56px] leading-[68px]">
-        {`${formatPoints(score.points, language)}/${formatPoints(score.maxPoints, language)}`}
+        {formatScore(score, language)}
       </AppText>
     </Card>
   );
@@ -51,7 +50,7 @@ function StandingTiles({ standing }: Pick<StudentStatus, 'standing'>) {
         label={t('student.outcome.rank')}
       />
       <StatTile
-        value={formatNumber(toDecimal(standing.averagePoints), language)}
+        value={formatMeanPoints(standing.averagePoints, language)}
         label={t('student.outcome.average')}
       />
     </StatRow>

@@ -1,10 +1,10 @@
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import type { Attainment } from '../../../domain/accreditation/attainment';
 import type {
   AttainmentStatus,
   AttainmentTarget,
 } from '../../../domain/accreditation/attainmentTarget';
 import { formatTarget } from '../../../i18n/describeAttainment';
+import { formatRatio } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
 import type { ReportBar, ReportBlock, ReportCell, ReportTone } from '../report/types';
 

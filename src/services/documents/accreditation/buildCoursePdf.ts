@@ -1,10 +1,10 @@
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import {
   type CourseAccreditation,
   findAccreditationGaps,
   listMappedAttainments,
 } from '../../../domain/accreditation/courseAccreditation';
 import { describeGap, listSummaryFigures } from '../../../i18n/describeAttainment';
+import { formatRatio } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
 import { buildReportPdf } from '../report/buildReportPdf';
 import type { ReportBlock } from '../report/types';

@@ -1,9 +1,8 @@
-import {
-  type CourseAccreditation,
-  listOutcomeCodes,
-} from '../../../domain/accreditation/courseAccreditation';
+import type { CourseAccreditation } from '../../../domain/accreditation/courseAccreditation';
 import { getEvidenceExtension } from '../../../domain/accreditation/evidenceFiles';
+import { listOutcomeCodes } from '../../../domain/outcomes/listOutcomeCodes';
 import { formatDay } from '../../../i18n/formatDates';
+import { NO_VALUE } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
 import type { ReportBlock } from '../report/types';
 import { createBoldCell, createNote } from './attainmentBlocks';
@@ -31,7 +30,7 @@ export function buildEvidenceIndex(
     rows: evidence.map((file, index) => [
       createBoldCell(getEvidenceReference(context, index)),
       file.title,
-      listOutcomeCodes(file.outcomeIds, outcomes).join(', ') || '–',
+      listOutcomeCodes(file.outcomeIds, outcomes).join(', ') || NO_VALUE,
       getEvidenceExtension(file).toUpperCase(),
       formatDay(file.addedAt, language),
     ]),

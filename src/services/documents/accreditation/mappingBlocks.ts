@@ -1,9 +1,8 @@
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import type { CourseAccreditation } from '../../../domain/accreditation/courseAccreditation';
 import type { ItemTally } from '../../../domain/accreditation/tallyOutcomePoints';
 import { createRange, groupBy, sumBy } from '../../../domain/common/collections';
 import { describeItemSource } from '../../../i18n/describeAttainment';
-import { formatPoints } from '../../../i18n/formatNumbers';
+import { formatPoints, formatRatio, NO_VALUE } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
 import type { ReportBlock } from '../report/types';
 import { createBoldCell, createNote } from './attainmentBlocks';
@@ -30,7 +29,7 @@ export function buildMatrixBlocks(
       ],
       rows: learningAttainments.map(({ outcome }) => [
         createBoldCell(outcome.code),
-        ...programOutcomes.map(({ id }) => String(outcome.programOutcomeWeights[id] ?? '–')),
+        ...programOutcomes.map(({ id }) => String(outcome.programOutcomeWeights[id] ?? NO_VALUE)),
       ]),
     };
   });

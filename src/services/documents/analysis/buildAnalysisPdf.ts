@@ -7,10 +7,10 @@ import {
   listReliabilityFigures,
   listSpreadFigures,
 } from '../../../i18n/describeExamAnalysis';
-import { formatRatio, type Locale } from '../../../i18n/describeItemAnalysis';
 import { describeStatus } from '../../../i18n/describeStudentProgress';
-import { formatScore } from '../../../i18n/formatAnswers';
 import { formatDay } from '../../../i18n/formatDates';
+import { formatRatio, formatScore } from '../../../i18n/formatNumbers';
+import type { Locale } from '../../../i18n/types';
 import type { ExamReport } from '../../analysis/examReport';
 import type { DocumentContext } from '../documentContext';
 import { buildReportPdf } from '../report/buildReportPdf';

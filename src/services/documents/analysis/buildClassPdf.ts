@@ -5,15 +5,14 @@ import {
   type StudentProgress,
 } from '../../../domain/analysis/studentProgress';
 import { createRange } from '../../../domain/common/collections';
-import { formatRatio, type Locale } from '../../../i18n/describeItemAnalysis';
 import {
   describeConcerns,
-  formatOverall,
   formatStanding,
   listClassFigures,
 } from '../../../i18n/describeStudentProgress';
 import { formatDay } from '../../../i18n/formatDates';
-import { formatPercent } from '../../../i18n/formatNumbers';
+import { formatPercent, formatRatio } from '../../../i18n/formatNumbers';
+import type { Locale } from '../../../i18n/types';
 import type { DocumentContext } from '../documentContext';
 import { buildReportPdf } from '../report/buildReportPdf';
 import type { ReportBlock, ReportCell, ReportColumn } from '../report/types';
@@ -30,7 +29,7 @@ const MAX_EXAMS_PER_TABLE = 7;
 function getOverallCell(progress: StudentProgress, locale: Locale): ReportCell {
   return isOverallProvisional(progress)
     ? { text: locale.t('analysis.standings.incomplete'), tone: 'muted' }
-    : { text: formatOverall(progress, locale), isBold: true };
+    : { text: formatRatio(progress.overallRatio, locale.language), isBold: true };
 }
 
 function buildExamSection({ exams }: ClassReport, locale: Locale): ReportBlock[] {

@@ -4,7 +4,6 @@ import type { StudentExam, StudentProgress } from '../../../domain/analysis/stud
 import { memoize } from '../../../domain/common/memoize';
 import { toPlainText } from '../../../domain/richText/toPlainText';
 import { createAnswerDescriber } from '../../../i18n/createAnswerDescriber';
-import { formatRatio, type Locale, NO_VALUE } from '../../../i18n/describeItemAnalysis';
 import {
   describeStatus,
   formatStanding,
@@ -12,9 +11,15 @@ import {
   listStudentFigures,
   listStudentOutcomeBars,
 } from '../../../i18n/describeStudentProgress';
-import { formatScore } from '../../../i18n/formatAnswers';
 import { formatDay } from '../../../i18n/formatDates';
-import { formatPercent, formatPoints } from '../../../i18n/formatNumbers';
+import {
+  formatPercent,
+  formatPoints,
+  formatRatio,
+  formatScore,
+  NO_VALUE,
+} from '../../../i18n/formatNumbers';
+import type { Locale } from '../../../i18n/types';
 import type { DocumentContext } from '../documentContext';
 import { createReportWriter } from '../report/buildReportPdf';
 import type { ReportBlock, ReportCell } from '../report/types';

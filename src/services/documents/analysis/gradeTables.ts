@@ -9,9 +9,9 @@ import {
 import { toDecimal } from '../../../domain/common/points';
 import { sortByText } from '../../../domain/common/text';
 import { getVersionLabel } from '../../../i18n/describeExamAnalysis';
-import type { Locale } from '../../../i18n/describeItemAnalysis';
 import { describeConcerns, describeStatus } from '../../../i18n/describeStudentProgress';
 import { formatPercent } from '../../../i18n/formatNumbers';
+import type { Locale } from '../../../i18n/types';
 import type { CsvCell } from '../encodeCsv';
 
 const GRADE_COLUMNS = [

@@ -1,15 +1,10 @@
 import type { ItemAnalysis } from '../../../domain/analysis/analyzeVersions';
 import { isWeakItem } from '../../../domain/analysis/itemFlags';
 import { toPlainText } from '../../../domain/richText/toPlainText';
-import {
-  describeFlag,
-  formatStatistic,
-  getItemVerdict,
-  type Locale,
-  NO_VALUE,
-} from '../../../i18n/describeItemAnalysis';
+import { describeFlag, formatStatistic, getItemVerdict } from '../../../i18n/describeItemAnalysis';
 import { listDistributionRows } from '../../../i18n/describeItemDistribution';
-import { formatPercent } from '../../../i18n/formatNumbers';
+import { formatPercent, NO_VALUE } from '../../../i18n/formatNumbers';
+import type { Locale } from '../../../i18n/types';
 import type { ReportBlock, ReportCell, ReportTone } from '../report/types';
 import { buildColumns, buildTableSection } from './sharedBlocks';
 

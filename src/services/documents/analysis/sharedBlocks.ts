@@ -1,6 +1,7 @@
 import type { LearningAttainment } from '../../../domain/accreditation/attainment';
 import type { Course } from '../../../domain/course/records';
-import { formatRatio, type Locale } from '../../../i18n/describeItemAnalysis';
+import { formatRatio } from '../../../i18n/formatNumbers';
+import type { Locale } from '../../../i18n/types';
 import type { en } from '../../../locales/en';
 import type { ReportBlock, ReportCell, ReportColumn } from '../report/types';
 

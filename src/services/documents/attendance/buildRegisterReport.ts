@@ -4,8 +4,8 @@ import type { Register, RegisterRow } from '../../../domain/attendance/register'
 import { createRange } from '../../../domain/common/collections';
 import type { Course } from '../../../domain/course/records';
 import { listRegisterFigures } from '../../../i18n/describeAttendance';
-import { formatRatio } from '../../../i18n/describeItemAnalysis';
 import { formatDayAndTime } from '../../../i18n/formatDates';
+import { formatRatio, NO_VALUE } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../documentContext';
 import type { Report, ReportBlock, ReportCell, ReportColumn } from '../report/types';
 
@@ -46,7 +46,7 @@ function buildGridTables({ sessions, rows }: Register, locale: Locale): ReportBl
     present: { text: '✓', tone: 'muted' },
     absent: { text: t('attendance.export.absentLetter'), tone: 'bad', isBold: true },
     excused: { text: t('attendance.export.excusedLetter'), tone: 'caution', isBold: true },
-    notEnrolled: { text: '–', tone: 'muted' },
+    notEnrolled: { text: NO_VALUE, tone: 'muted' },
   };
   return createRange(Math.ceil(sessions.length / MAX_SESSIONS_PER_TABLE)).map(tableIndex => {
     const start = tableIndex * MAX_SESSIONS_PER_TABLE;

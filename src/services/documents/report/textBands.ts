@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/common/collections';
 import type { TextStyle } from '../pdf/types';
 import { type Band, COLORS, drawLines, type Frame, getLineHeight, wrapUnsplitText } from './band';
 import type { ReportTitle, ReportTone } from './types';
@@ -22,7 +23,7 @@ export function layOutTitle(
     const lines = text ? wrapUnsplitText(frame, text, style, textWidth) : [];
     return { lines, style, height: lines.length * getLineHeight(style) };
   });
-  const height = parts.reduce((sum, part) => sum + part.height, 28);
+  const height = 28 + sumBy(parts, part => part.height);
   return {
     height,
     draw(canvas, top) {

@@ -5,11 +5,10 @@ import {
   describeChange,
   describeKey,
   formatBubbles,
-  formatScore,
   listKeyBubbles,
 } from '../../../i18n/formatAnswers';
 import { formatDayAndTime } from '../../../i18n/formatDates';
-import { formatPoints } from '../../../i18n/formatNumbers';
+import { formatPoints, formatScore } from '../../../i18n/formatNumbers';
 import type { DocumentContext } from '../../documents/documentContext';
 import type { PdfCanvas } from '../../documents/pdf/createCanvas';
 import type { PdfDocument } from '../../documents/pdf/createPdfDocument';

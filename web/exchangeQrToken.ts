@@ -9,10 +9,10 @@ const ADMISSION_PATH: `${typeof API_PREFIX}${typeof classroomEndpoints.admitStud
 const TIMEOUT_MS = 10_000;
 
 /**
- * Trades a scanned token for a join token, before it can expire while the student bundle downloads.
+ * Exchanges a scanned token for a join token, before it can expire while the student bundle downloads.
  * Resolves null for a typed code and on any failure: the student page then asks, and reports it.
  */
-export async function tradeQrToken(code: string | undefined): Promise<Admission | null> {
+export async function exchangeQrToken(code: string | undefined): Promise<Admission | null> {
   if (!code || parseJoinCode(code)) return null;
   try {
     const response = await fetch(ADMISSION_PATH, {

@@ -5,11 +5,11 @@ import type { LiveActivity } from '../../src/domain/live/records';
 import type { AppServices } from '../../src/services/createAppServices';
 import { loadRoster } from '../../src/services/roster/roster';
 import type { Workspace } from '../../src/services/workspace/createWorkspace';
-import { runPretendStudents, waitRandomDelay } from './pretendStudents';
+import { runSimulatedStudents, waitRandomDelay } from './simulatedStudents';
 import { simulateAnswers } from './simulateAnswers';
 
 /** Has most of the course's students join `activity` and submit, through the students' own API. */
-export async function sendPretendClass(
+export async function simulateParticipation(
   { backend, session, createId }: AppServices,
   workspace: Workspace,
   activity: LiveActivity,
@@ -18,7 +18,7 @@ export async function sendPretendClass(
     sessionId: activity.id,
   });
 
-  async function takePart({ number, name }: RosterEntry, index: number): Promise<void> {
+  async function simulateStudent({ number, name }: RosterEntry, index: number): Promise<void> {
     await waitRandomDelay();
     const { token } = await backend.callEndpoint(classroomEndpoints.admitStudent, {
       code: monitor.qrToken,
@@ -36,5 +36,5 @@ export async function sendPretendClass(
   }
 
   const roster = await loadRoster(workspace, activity.courseId);
-  await runPretendStudents(roster, monitor.participants, takePart);
+  await runSimulatedStudents(roster, monitor.participants, simulateStudent);
 }

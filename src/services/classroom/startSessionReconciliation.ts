@@ -9,7 +9,7 @@ import { SESSION_HANDLERS } from './sessionHandlers';
 const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /** Runs reconcileSessions at launch, on reconnect and after each change that it depends on. */
-export function startClassroomUpkeep(
+export function startSessionReconciliation(
   services: ClassroomServices & { platform: Pick<BasePlatform, 'subscribeToNetwork'> },
 ): Unsubscribe {
   const sessionKinds = Object.values(SESSION_HANDLERS).map(handler => handler.recordKind);

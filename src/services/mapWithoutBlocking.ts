@@ -1,4 +1,4 @@
-import { createYielder } from '../createYielder';
+import { createYielder } from './createYielder';
 
 const BATCH_SIZE = 50;
 

@@ -70,7 +70,7 @@ async function undeleteDependencies(replica: Replica, transaction: Transaction):
 }
 
 /** Reconciles deletions with concurrent edits of other records. Call it after a complete merge. */
-export async function settleDeletions(replica: Replica): Promise<void> {
+export async function reconcileDeletions(replica: Replica): Promise<void> {
   await replica.runWrite(transaction => undeleteDependencies(replica, transaction));
   for (const scope of SCOPES) {
     await replica.runWrite(async transaction => {

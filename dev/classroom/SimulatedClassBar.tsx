@@ -3,15 +3,15 @@ import { useWorkspaceAction } from '../../src/hooks/queries/useWorkspaceAction';
 import type { Workspace } from '../../src/services/workspace/createWorkspace';
 import { DevBar } from '../DevBar';
 
-interface PretendClassBarProps {
+interface SimulatedClassBarProps {
   subtitle: string;
-  sendClass(workspace: Workspace): Promise<void>;
+  runSimulation(workspace: Workspace): Promise<void>;
 }
 
-export function PretendClassBar({ subtitle, sendClass }: PretendClassBarProps) {
-  const action = useWorkspaceAction(sendClass);
+export function SimulatedClassBar({ subtitle, runSimulation }: SimulatedClassBarProps) {
+  const action = useWorkspaceAction(runSimulation);
   return (
-    <DevBar title="Pretend class" subtitle={subtitle}>
+    <DevBar title="Simulated class" subtitle={subtitle}>
       <Button
         variant="gold"
         size="compact"
