@@ -6,7 +6,7 @@ module.exports = {
   setupFiles: ['<rootDir>/test/phone/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|[^/]*-react-native|@react-navigation|standard-navigation|@shopify/flash-list|nativewind|@noble|@exodus|uuid|exifreader|react-error-boundary|htmlparser2|entities|dom[^/]*)/)',
+    'node_modules/(?!(@?react-native[^/]*|[^/]*-react-native|@react-navigation|standard-navigation|@shopify/flash-list|nativewind|@noble|@exodus|uuid|quickselect|exifreader|react-error-boundary|htmlparser2|entities|dom[^/]*)/)',
   ],
   // The app's services, and their timers, live until the process ends.
   forceExit: true,

@@ -11,8 +11,8 @@ import {
 } from '../../src/services/outcomes/outcomes';
 import { loadRoster } from '../../src/services/roster/roster';
 import type { Workspace } from '../../src/services/workspace/createWorkspace';
+import { getDemoSize } from './demoSize';
 
-const STUDENT_COUNT = 60;
 const ELAPSED_TERM_MS = 66 * DAY_MS;
 
 const GIVEN_NAMES =
@@ -70,7 +70,7 @@ export async function seedCourse(workspace: Workspace, random: RandomSource) {
   await createCourse(
     { ...workspace, clock: { now: () => termStart } },
     { code: 'MAT101', name: 'Calculus I', term, weekCount: 14 },
-    createRange(STUDENT_COUNT).map(createRosterEntry),
+    createRange(getDemoSize().studentCount).map(createRosterEntry),
   );
   const [course] = await listCourses(workspace);
   await seedOutcomes(workspace, course.id);

@@ -6,6 +6,7 @@ import { seedActivities } from './seedActivities';
 import { seedAttendance } from './seedAttendance';
 import { seedCourse } from './seedCourse';
 import { seedExams } from './seedExams';
+import { seedGeneratedQuestions } from './seedGeneratedQuestions';
 import { seedQuestions } from './seedQuestions';
 import { seedResults } from './seedResults';
 
@@ -17,6 +18,7 @@ const STEPS = [
   seedActivities,
   seedAttendance,
   seedAccreditation,
+  seedGeneratedQuestions,
 ];
 
 export async function seedDemoWorkspace(

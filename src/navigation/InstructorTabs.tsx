@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useLocale } from '../hooks/useLocale';
 import type { TabParams } from './params';
+import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -11,6 +12,7 @@ export function InstructorTabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
     >

@@ -1,12 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useContext, useMemo } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { layout } from '../../theme';
 import { AppText } from '../AppText';
 import { OfflineStrip } from '../OfflineStrip';
 import { Page } from '../Page';
+import { IsScreenHiddenContext } from '../Page/isScreenHiddenContext';
 import { PageLayoutContext, type PageWidth } from '../Page/pageLayout';
 import { PageColumn } from '../PageColumn';
 
@@ -28,7 +28,7 @@ export function TabPage({
   const bottomInset = insets.bottom + (isWide ? 0 : layout.tabBarHeight + layout.gutter);
   const pageLayout = useMemo(() => ({ width, bottomInset }), [width, bottomInset]);
   // A browser leaves inactive tabs in the document, where the Tab key would reach their controls.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isHidden = useContext(IsScreenHiddenContext);
 
   return (
     <View className={isHidden ? 'invisible flex-1' : 'flex-1'}>

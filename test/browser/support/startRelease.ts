@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -21,7 +22,8 @@ async function startSmtpServer() {
     },
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  return { server, messages, url: `smtp://127.0.0.1:${server.server.address().port}` };
+  const { port } = server.server.address() as AddressInfo;
+  return { server, messages, url: `smtp://127.0.0.1:${port}` };
 }
 
 /** Builds the release outside the checkout and runs it on a new database and a local SMTP server. */
@@ -50,7 +52,7 @@ export async function startRelease() {
     directory,
     logLines,
     url: `http://localhost:${JSON.parse(firstLine).port}`,
-    readSignInCode: () => /sign-in code: (\d{6})/.exec(smtp.messages.at(-1))[1],
+    readSignInCode: () => /sign-in code: (\d{6})/.exec(smtp.messages.at(-1) ?? '')?.[1] ?? '',
     /** Sends SIGTERM, cleans up, and returns the server's exit code. */
     async stop(): Promise<number> {
       child.kill('SIGTERM');

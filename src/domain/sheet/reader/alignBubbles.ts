@@ -42,8 +42,16 @@ function averageOffsets(fits: AlignedBubble[], indexes: number[]): Point | null 
   return totalWeight > 0 ? { x: sumX / totalWeight, y: sumY / totalWeight } : null;
 }
 
-function estimateDistantOffset(input: AlignmentInput, fits: AlignedBubble[], { x, y }: Point) {
-  return interpolateOffset([...input.displacements, ...fits.filter(fit => fit.isRingFound)], x, y);
+/** The bubble at `index` and the first of those within two steps of it. */
+function listCluster({ bubbles, neighbourIndexes }: BubbleGraph, index: number): Bubble[] {
+  const memberIndexes = [index];
+  for (const nearIndex of [index, ...neighbourIndexes[index]]) {
+    if (memberIndexes.length >= MAX_CLUSTER_SIZE) break;
+    memberIndexes.push(
+      ...neighbourIndexes[nearIndex].filter(next => !memberIndexes.includes(next)),
+    );
+  }
+  return memberIndexes.slice(0, MAX_CLUSTER_SIZE).map(memberIndex => bubbles[memberIndex]);
 }
 
 /**
@@ -78,44 +86,42 @@ function isFoundNear(fit: AlignedBubble, expected: Point, maxRadii: number): boo
 }
 
 /** Fits the rings in order, each from the offset of the neighbours before it. */
-function followRings(
-  input: AlignmentInput,
-  { bubbles, neighbourIndexes, indexesByGroup }: BubbleGraph,
-): AlignedBubble[] {
+function followRings(input: AlignmentInput, graph: BubbleGraph) {
+  const { bubbles, neighbourIndexes, indexesByGroup } = graph;
   const fits: AlignedBubble[] = [];
+  const knownDisplacements = [...input.displacements];
   let searchCount = 0;
   function searchAround(index: number): Point {
-    const expected = estimateDistantOffset(input, fits, bubbles[index]);
+    const expected = interpolateOffset(knownDisplacements, bubbles[index].x, bubbles[index].y);
     if (++searchCount > MAX_SEARCH_COUNT) return expected;
-    const nearIndexes = [index, ...neighbourIndexes[index]];
-    const clusterIndexes = new Set([index, ...nearIndexes.flatMap(near => neighbourIndexes[near])]);
-    const cluster = [...clusterIndexes].slice(0, MAX_CLUSTER_SIZE).map(member => bubbles[member]);
-    return searchCluster(input, cluster, expected);
+    return searchCluster(input, listCluster(graph, index), expected);
   }
 
   for (const indexes of indexesByGroup) {
     let isFlat = false;
-    indexes.forEach((index, rank) => {
-      if (isFlat && rank < indexes.length - 1) {
+    for (const index of indexes) {
+      if (isFlat && index !== indexes[indexes.length - 1]) {
         fits.push(skipBubble(bubbles[index], fits[index - 1]));
         isFlat = false;
-        return;
+        continue;
       }
       const expected = averageOffsets(fits, neighbourIndexes[index]) ?? searchAround(index);
-      fits.push(fitBubble(input, bubbles[index], expected, true));
-      isFlat = isFoundNear(fits[index], expected, MAX_FLAT_SHIFT);
-    });
+      const fit = fitBubble(input, bubbles[index], expected, true);
+      fits.push(fit);
+      if (fit.isRingFound) knownDisplacements.push(fit);
+      isFlat = isFoundNear(fit, expected, MAX_FLAT_SHIFT);
+    }
   }
-  return fits;
+  return { fits, knownDisplacements };
 }
 
 /** Finds each bubble in the image. A curl or a fold moves bubbles by a radius or more. */
 export function alignBubbles(input: AlignmentInput, graph: BubbleGraph): AlignedBubble[] {
-  const fits = followRings(input, graph);
+  const { fits, knownDisplacements } = followRings(input, graph);
   return fits.map((fit, index) => {
     const expected =
       averageOffsets(fits, graph.neighbourIndexes[index]) ??
-      estimateDistantOffset(input, fits, fit);
+      interpolateOffset(knownDisplacements, fit.x, fit.y);
     if (isFoundNear(fit, expected, MAX_NEIGHBOUR_DISAGREEMENT)) return fit;
     const refit = fit.isSkipped ? fit : fitBubble(input, fit, expected, false);
     if (!refit.isRingFound) {

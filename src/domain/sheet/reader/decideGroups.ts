@@ -1,4 +1,3 @@
-import { sumBy } from '../../common/collections';
 import type { BubbleGroup } from '../layout';
 import type { GroupDoubt, GroupReading } from '../reading';
 import { computeMedian } from './quantile';
@@ -20,16 +19,21 @@ interface GroupEvidence {
 
 function estimateTypicalInk(groups: GroupEvidence[], thresholds: InkThresholds): number {
   const markInks = groups
-    .map(({ bubbles }) => Math.max(...bubbles.map(bubble => bubble.ink)))
+    .map(({ bubbles }) => bubbles.reduce((maxInk, { ink }) => Math.max(maxInk, ink), 0))
     .filter(ink => ink >= thresholds.minCertainInk);
   return Math.max(thresholds.minTypicalInk, computeMedian(markInks));
 }
 
 function findMarkedIndexes(darkness: number[]): number[] {
-  const unmarked = darkness.filter(value => value < FILLED_DARKNESS);
-  const neighbourDarkness = sumBy(unmarked, value => value) / Math.max(1, unmarked.length);
-  const threshold = Math.max(FILLED_DARKNESS, neighbourDarkness + MIN_NEIGHBOUR_CONTRAST);
-  return [...darkness.keys()].filter(index => darkness[index] >= threshold);
+  let unmarkedSum = 0;
+  const filledIndexes: number[] = [];
+  for (let index = 0; index < darkness.length; index++) {
+    if (darkness[index] < FILLED_DARKNESS) unmarkedSum += darkness[index];
+    else filledIndexes.push(index);
+  }
+  const neighbourDarkness = unmarkedSum / Math.max(1, darkness.length - filledIndexes.length);
+  const threshold = neighbourDarkness + MIN_NEIGHBOUR_CONTRAST;
+  return filledIndexes.filter(index => darkness[index] >= threshold);
 }
 
 function findDoubt(

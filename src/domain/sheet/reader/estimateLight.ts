@@ -35,7 +35,7 @@ const SURROUND_PATTERN = createSamplePattern([
 const levels = new Uint8Array(SURROUND_PATTERN.xs.length);
 
 /** The grey level that bare paper would have inside a bubble. */
-type BubbleLight =
+export type BubbleLight =
   | { isEven: true; level: number; isCircled: boolean }
   | { isEven: false; variation: number; getLevel(point: Point): number };
 

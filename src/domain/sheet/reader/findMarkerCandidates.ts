@@ -148,7 +148,10 @@ export function findMarkerCandidates(image: GreyImage, gridLineCount: number): M
     for (let x = 0; x < width; x += gridStep) {
       const level = pixels[rowOffset + x];
       paperLevel -= paperLevel >> 4;
-      if (level > paperLevel) paperLevel = level;
+      if (level >= paperLevel) {
+        paperLevel = level;
+        continue;
+      }
       const darkLevel = paperLevel >> 1;
       if (level >= darkLevel || paperLevel - level < MIN_CONTRAST) continue;
       const isThinLine =

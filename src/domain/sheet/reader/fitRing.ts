@@ -42,9 +42,10 @@ interface RingFit {
 /** A thin dark line scores its depth; the edge of a mark or a shadow scores 0. */
 function measureRidge(index: number): number {
   const before = levels[index - RIDGE_STEPS];
-  const after = levels[index + RIDGE_STEPS];
-  const depth = (before < after ? before : after) - levels[index];
-  return depth > 0 ? depth : 0;
+  // `value & (value >> 31)` is min(value, 0). On paper noise, branches are mostly mispredicted.
+  const rise = levels[index + RIDGE_STEPS] - before;
+  const depth = before + (rise & (rise >> 31)) - levels[index];
+  return depth - (depth & (depth >> 31));
 }
 
 /** Stores the ring's shift along one diameter, and returns its contrast there. */

@@ -11,11 +11,14 @@ const SAMPLES_PER_RADIUS = 7;
 
 /** Detects a copier's 1-bit scan. Any other image has midtones at the rings and the letters. */
 export function isBlackAndWhite(image: GreyImage, matrix: Homography, bubbles: Bubble[]): boolean {
-  const levels = bubbles.map(({ x, y, radius }, index) => {
+  let whiteCount = 0;
+  let midtoneCount = 0;
+  for (const [index, { x, y, radius }] of bubbles.entries()) {
     const distance = (radius * (index % (SAMPLES_PER_RADIUS + 1))) / SAMPLES_PER_RADIUS;
-    return samplePoint(image, projectPoint(matrix, x + distance, y));
-  });
-  const whiteCount = levels.filter(level => level > MAX_MIDTONE_LEVEL).length;
-  const midtoneCount = levels.filter(level => level >= MIN_MIDTONE_LEVEL).length - whiteCount;
+    const level = samplePoint(image, projectPoint(matrix, x + distance, y));
+    if (level > MAX_MIDTONE_LEVEL) whiteCount++;
+    else if (level >= MIN_MIDTONE_LEVEL) midtoneCount++;
+    if (midtoneCount >= MAX_MIDTONE_SHARE * bubbles.length) return false;
+  }
   return midtoneCount < MAX_MIDTONE_SHARE * whiteCount;
 }

@@ -1,6 +1,6 @@
 import { createRange } from '../../common/collections';
 import type { GreyImage } from '../../image/greyImage';
-import { estimateLight } from './estimateLight';
+import { type BubbleLight, estimateLight } from './estimateLight';
 import { type BubbleFrame, createPolarPoint, createSamplePattern, samplePattern } from './sampling';
 
 const SAMPLE_COUNT = 64;
@@ -26,24 +26,26 @@ export interface BubbleMeasurement {
   isCircled: boolean;
 }
 
+function sumLevels(start: number, end: number): number {
+  let sum = 0;
+  for (let index = start; index < end; index++) sum += levels[index];
+  return sum;
+}
+
+function sumReflectance(light: BubbleLight, start: number, end: number): number {
+  if (light.isEven) return sumLevels(start, end) / light.level;
+  let sum = 0;
+  for (let index = start; index < end; index++) {
+    sum += Math.min(1, levels[index] / light.getLevel(INTERIOR_POINTS[index]));
+  }
+  return sum;
+}
+
 export function measureBubble(image: GreyImage, frame: BubbleFrame): BubbleMeasurement {
   const light = estimateLight(image, frame);
   samplePattern(image, frame, INTERIOR_PATTERN, levels);
-
-  function sumReflectance(start: number, end: number): number {
-    let sum = 0;
-    if (light.isEven) {
-      for (let index = start; index < end; index++) sum += levels[index];
-      return sum / light.level;
-    }
-    for (let index = start; index < end; index++) {
-      sum += Math.min(1, levels[index] / light.getLevel(INTERIOR_POINTS[index]));
-    }
-    return sum;
-  }
-
-  const centreSum = sumReflectance(0, SAMPLE_COUNT - RIM_SAMPLE_COUNT);
-  const rimSum = sumReflectance(SAMPLE_COUNT - RIM_SAMPLE_COUNT, SAMPLE_COUNT);
+  const centreSum = sumReflectance(light, 0, SAMPLE_COUNT - RIM_SAMPLE_COUNT);
+  const rimSum = sumReflectance(light, SAMPLE_COUNT - RIM_SAMPLE_COUNT, SAMPLE_COUNT);
   return {
     absorption: 1 - (centreSum + rimSum) / SAMPLE_COUNT,
     rimAbsorption: 1 - rimSum / RIM_SAMPLE_COUNT,

@@ -78,9 +78,10 @@ export function subtractPrint(
 ): BubbleInk[] {
   const absorptions = measurements.map(measurement => measurement.absorption);
   const [emptyAbsorption] = computeQuantiles(absorptions, [EMPTY_QUANTILE]);
-  const emptyIndexes = [...absorptions.keys()].filter(
-    index => absorptions[index] < emptyAbsorption + MAX_EMPTY_EXCESS,
-  );
+  const emptyIndexes: number[] = [];
+  for (let index = 0; index < absorptions.length; index++) {
+    if (absorptions[index] < emptyAbsorption + MAX_EMPTY_EXCESS) emptyIndexes.push(index);
+  }
   const printLevels = estimatePrintLevels(graph, absorptions, emptyIndexes);
   const inks = printLevels.map((level, index) => (absorptions[index] - level) / (1 - level));
   const paleCounts = countPaleBubbles(graph, absorptions, printLevels);

@@ -30,11 +30,20 @@ interface AlignedPage {
 
 /** Looks for a ring one step past the last of `indexes`, where the layout has none. */
 function hasSurplusRing(page: AlignedPage, indexes: number[], minContrast: number): boolean {
-  if (page.bubbles[indexes[0]].isRingFound) return false;
   const [previous, last] = indexes.slice(-2).map(index => page.bubbles[index]);
   const next = { x: 2 * last.x - previous.x, y: 2 * last.y - previous.y, radius: last.radius };
   const fit = fitBubble(page, next, { x: last.offsetX, y: last.offsetY }, false);
   return fit.isRingFound && fit.ringContrast >= minContrast;
+}
+
+/** True when the group at `indexes` lacks the ring at one end and has a surplus one at the other. */
+function isGroupShifted(page: AlignedPage, indexes: number[], minContrast: number): boolean {
+  const first = page.bubbles[indexes[0]];
+  const last = page.bubbles[indexes[indexes.length - 1]];
+  return (
+    (!first.isRingFound && hasSurplusRing(page, indexes, minContrast)) ||
+    (!last.isRingFound && hasSurplusRing(page, [...indexes].reverse(), minContrast))
+  );
 }
 
 /**
@@ -63,10 +72,8 @@ export function verifyAlignment(page: AlignedPage): Verification {
   const isObscured = (index: number) => obscuredFlags[index];
   const obscuredGroups = indexesByGroup.filter(indexes => indexes.some(isObscured));
   const minContrast = MIN_SURPLUS_RING_RATIO * typicalContrast;
-  const shiftedGroups = indexesByGroup.filter(
-    indexes =>
-      hasSurplusRing(page, indexes, minContrast) ||
-      hasSurplusRing(page, [...indexes].reverse(), minContrast),
+  const shiftedGroups = indexesByGroup.filter(indexes =>
+    isGroupShifted(page, indexes, minContrast),
   );
   const isAlignmentConfirmed =
     shiftedGroups.length <= MAX_SHIFTED_GROUP_COUNT &&

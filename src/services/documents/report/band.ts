@@ -1,14 +1,19 @@
 import palettes from '../../../theme/palettes.json';
 import type { PdfCanvas } from '../pdf/createCanvas';
+import type { PdfDocument } from '../pdf/createPdfDocument';
 import type { TextMeasurer } from '../pdf/createTextMeasurer';
-import type { TextOptions, TextStyle } from '../pdf/types';
+import type { PdfForm, TextOptions, TextStyle } from '../pdf/types';
 
 export const COLORS = palettes.light;
 const LINE_SPACING = 1.4;
 const MAX_UNSPLIT_LINES = 8;
+/** A form is stored uncompressed, so it takes about as many bytes as this many copies on pages. */
+const MAX_INLINE_DRAW_COUNT = 2;
+/** A form clips its content, and a table row's rule lies just below the row. */
+const FORM_OVERHANG = 1;
 
 /** The horizontal extent of a page's content. */
-export interface Frame extends TextMeasurer {
+export interface Frame extends TextMeasurer, Pick<PdfDocument, 'createForm'> {
   left: number;
   width: number;
 }
@@ -22,6 +27,21 @@ export interface Band {
   /** Drawn above this band when it starts a page. */
   repeatedHeader?: Band;
   draw(canvas: PdfCanvas, top: number): void;
+}
+
+/** Once `band` recurs, draws it as a form, which is encoded and stored once for all its pages. */
+export function createReusableBand(frame: Frame, band: Band): Band {
+  const bounds = { x: frame.left, width: frame.width, height: band.height + FORM_OVERHANG };
+  let drawCount = 0;
+  let form: PdfForm | undefined;
+  return {
+    ...band,
+    draw(canvas, top) {
+      if (++drawCount <= MAX_INLINE_DRAW_COUNT) return band.draw(canvas, top);
+      form ??= frame.createForm(bounds, formCanvas => band.draw(formCanvas, 0));
+      return canvas.drawForm(form, { y: top });
+    },
+  };
 }
 
 export function getLineHeight(style: TextStyle): number {

@@ -1,3 +1,4 @@
+import { memoize } from '../../../domain/common/memoize';
 import { formatDay } from '../../../i18n/formatDates';
 import type { DocumentContext } from '../documentContext';
 import type { PdfCanvas } from '../pdf/createCanvas';
@@ -5,16 +6,24 @@ import { createPdfDocument } from '../pdf/createPdfDocument';
 import { type Band, COLORS, type Frame } from './band';
 import { layOutBars, layOutFigures, layOutHistogram } from './chartBands';
 import { paginateBands } from './paginateBands';
-import { layOutTable } from './tableBands';
+import { createTableLayout, type TableLayout } from './tableBands';
 import { layOutHeading, layOutParagraph, layOutTitle } from './textBands';
-import type { Report, ReportBlock } from './types';
+import type { Report, ReportBlock, ReportColumn } from './types';
 
 const PAGE_MARGIN = 42;
 const FOOTER_HEIGHT = 16;
 const BLOCK_GAP = 10;
 const GAP_AFTER_HEADING = 6;
 
-function layOutBlock(frame: Frame, block: Exclude<ReportBlock, { kind: 'pageBreak' }>): Band[] {
+interface ReportFrame extends Frame {
+  /** Tables that share one `columns` array share their equal rows. */
+  getTableLayout(columns: readonly ReportColumn[]): TableLayout;
+}
+
+function layOutBlock(
+  frame: ReportFrame,
+  block: Exclude<ReportBlock, { kind: 'pageBreak' }>,
+): Band[] {
   switch (block.kind) {
     case 'heading':
       return [layOutHeading(frame, block.text, block.level ?? 1)];
@@ -23,7 +32,7 @@ function layOutBlock(frame: Frame, block: Exclude<ReportBlock, { kind: 'pageBrea
     case 'figures':
       return [layOutFigures(frame, block.figures)];
     case 'table':
-      return layOutTable(frame, block.columns, block.rows);
+      return frame.getTableLayout(block.columns)(block.rows);
     case 'bars':
       return layOutBars(frame, block.bars);
     case 'histogram':
@@ -32,7 +41,7 @@ function layOutBlock(frame: Frame, block: Exclude<ReportBlock, { kind: 'pageBrea
 }
 
 /** Returns the bands of each section. A section starts on a new page. */
-function layOutSections(frame: Frame, report: Report, institution: string): Band[][] {
+function layOutSections(frame: ReportFrame, report: Report, institution: string): Band[][] {
   const sections = [[layOutTitle(frame, report, institution)]];
   report.blocks.forEach((block, blockIndex) => {
     if (block.kind === 'pageBreak') {
@@ -66,7 +75,12 @@ export async function createReportWriter(
   { title, orientation, reportCount = 1 }: ReportWriterOptions,
 ) {
   const pdf = await createPdfDocument(context, { title, orientation });
-  const frame = { ...pdf, left: PAGE_MARGIN, width: pdf.pageSize.width - 2 * PAGE_MARGIN };
+  const frame: ReportFrame = {
+    ...pdf,
+    left: PAGE_MARGIN,
+    width: pdf.pageSize.width - 2 * PAGE_MARGIN,
+    getTableLayout: memoize(columns => createTableLayout(frame, columns)),
+  };
   const contentHeight = pdf.pageSize.height - 2 * PAGE_MARGIN - FOOTER_HEIGHT;
   const footerY = pdf.pageSize.height - PAGE_MARGIN + FOOTER_HEIGHT / 2;
   const date = formatDay(context.now, context.language);

@@ -1,7 +1,14 @@
 import { createRange, sumBy } from '../../../domain/common/collections';
 import type { PdfCanvas } from '../pdf/createCanvas';
 import type { TextOptions, TextStyle } from '../pdf/types';
-import { type Band, COLORS, drawLines, type Frame, getLineHeight } from './band';
+import {
+  type Band,
+  COLORS,
+  createReusableBand,
+  drawLines,
+  type Frame,
+  getLineHeight,
+} from './band';
 import type { ReportCell, ReportColumn } from './types';
 
 const FONT_SIZE = 8;
@@ -107,24 +114,36 @@ function layOutRow(frame: Frame, cells: readonly WrappedCell[], header: Band): B
   });
 }
 
-export function layOutTable(
-  frame: Frame,
-  columns: readonly ReportColumn[],
-  rows: readonly ReportCell[][],
-): Band[] {
-  const boxes = layOutColumns(frame, columns);
-  const header = layOutHeader(
-    frame,
-    boxes.map((box, index) => wrapCell(frame, columns[index].header, HEADER_STYLE, box)),
-  );
-  const rowBands = rows.flatMap(row => {
-    const cells = boxes.map((box, index) => wrapBodyCell(frame, row[index] ?? '', box));
-    return layOutRow(frame, cells, header);
-  });
-  // A table neither starts nor ends with a row alone on a page.
-  rowBands.forEach((band, index) => {
+/** A table neither starts nor ends with a row alone on a page. */
+function keepEdgeRowsTogether(rowBands: Band[]): Band[] {
+  return rowBands.map((band, index) => {
     const remainingCount = rowBands.length - 1 - index;
-    band.keepsWithNext = remainingCount === 1 || (index < 2 && remainingCount > 0);
+    return { ...band, keepsWithNext: remainingCount === 1 || (index < 2 && remainingCount > 0) };
   });
-  return [header, ...rowBands];
+}
+
+export type TableLayout = (rows: readonly ReportCell[][]) => Band[];
+
+/** Lays out each distinct row once, since a class's student reports repeat most of their rows. */
+export function createTableLayout(frame: Frame, columns: readonly ReportColumn[]): TableLayout {
+  const boxes = layOutColumns(frame, columns);
+  const headerCells = boxes.map((box, index) =>
+    wrapCell(frame, columns[index].header, HEADER_STYLE, box),
+  );
+  const header = createReusableBand(frame, layOutHeader(frame, headerCells));
+  const bandsByRowJson = new Map<string, Band[]>();
+
+  function layOutNewRow(row: ReportCell[]): Band[] {
+    const cells = boxes.map((box, index) => wrapBodyCell(frame, row[index] ?? '', box));
+    return layOutRow(frame, cells, header).map(band => createReusableBand(frame, band));
+  }
+
+  function getRowBands(row: ReportCell[]): Band[] {
+    const rowJson = JSON.stringify(row);
+    const bands = bandsByRowJson.get(rowJson) ?? layOutNewRow(row);
+    bandsByRowJson.set(rowJson, bands);
+    return bands;
+  }
+
+  return rows => [header, ...keepEdgeRowsTogether(rows.flatMap(getRowBands))];
 }
