@@ -8,6 +8,7 @@ import { getStackFromPath } from './getStackFromPath';
 import { InstructorTabs } from './InstructorTabs';
 import { navigationRef } from './navigationRef';
 import type { RootParams, RouteName } from './params';
+import { renderScreenLayout } from './renderScreenLayout';
 import { signedInRoutes, signedOutRoutes } from './routes';
 import { TABS } from './tabs';
 
@@ -50,7 +51,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
         formatter: options => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         {isSignedIn && <Stack.Screen name="Tabs" component={InstructorTabs} />}
         {listRoutes(isSignedIn).map(([name, { screen }]) => (
           <Stack.Screen key={name} name={name} component={screen} />

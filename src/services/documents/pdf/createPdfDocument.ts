@@ -41,7 +41,7 @@ export async function createPdfDocument(context: DocumentContext, options: PdfDo
   const pageContents: CanvasContent[] = [];
 
   function createStream(operators: string[]) {
-    const bytes = strToU8(operators.join('\n'), true);
+    const bytes = strToU8(operators.join('\n'));
     if (bytes.length < MIN_COMPRESSED_LENGTH) return { bytes, filter: {} };
     return { bytes: zlibSync(bytes, { level: 1 }), filter: { Filter: 'FlateDecode' } };
   }
