@@ -1,11 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { MoveButtons } from '../../../components/MoveButtons';
 import { useLocale } from '../../../hooks/useLocale';
 
 interface ItemCardProps {
@@ -34,20 +33,7 @@ export function ItemCard({
           {label}
         </AppText>
         {itemCount > 1 && (
-          <>
-            <IconButton
-              icon={ChevronUp}
-              label={t('classroom.moveUp', { label })}
-              isDisabled={index === 0}
-              onPress={() => onMove(index, index - 1)}
-            />
-            <IconButton
-              icon={ChevronDown}
-              label={t('classroom.moveDown', { label })}
-              isDisabled={index === itemCount - 1}
-              onPress={() => onMove(index, index + 1)}
-            />
-          </>
+          <MoveButtons label={label} index={index} itemCount={itemCount} onMove={onMove} />
         )}
         {extraAction}
         {onRemove && (

@@ -11,7 +11,6 @@ import { RichText } from '../../../components/RichText';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Tag } from '../../../components/Tag';
 import type { QuestionContent } from '../../../domain/bank/records';
-import { type Points, toDecimal } from '../../../domain/common/points';
 import { sumPoints } from '../../../domain/exam/items';
 import {
   fromItemFormValues,
@@ -21,7 +20,7 @@ import {
 import { MAX_ITEM_COUNT } from '../../../domain/live/limits';
 import { useQuestionBank } from '../../../hooks/queries/bank';
 import { useLocale } from '../../../hooks/useLocale';
-import { formatPoints } from '../../../i18n/formatNumbers';
+import { describePoints } from '../../../i18n/describeExam';
 import { QuestionPicker } from '../../bank/QuestionPicker';
 import { KeyLine } from '../AnswerLine';
 import type { ActivityControl } from './activityControl';
@@ -42,8 +41,6 @@ export function QuizItems({ control, courseId }: { control: ActivityControl; cou
   const items = fields.map(fromItemFormValues);
   const isFull = items.length >= MAX_ITEM_COUNT;
 
-  const describePoints = (points: Points) =>
-    t('live.editor.points', { count: toDecimal(points), points: formatPoints(points, language) });
   const appendQuestions = (questions: QuestionContent[]) =>
     append(questions.map(toItemFormValues), { shouldFocus: false });
 
@@ -52,7 +49,9 @@ export function QuizItems({ control, courseId }: { control: ActivityControl; cou
       <SectionHeading
         title={t('live.results.views.questions')}
         trailing={
-          items.length > 0 && <Tag tone="surface" label={describePoints(sumPoints(items))} />
+          items.length > 0 && (
+            <Tag tone="surface" label={describePoints(sumPoints(items), t, language)} />
+          )
         }
       />
       {items.map((item, index) => (
@@ -73,7 +72,7 @@ export function QuizItems({ control, courseId }: { control: ActivityControl; cou
           <RichText markup={item.stem} />
           <KeyLine item={item} />
           <AppText variant="small" color="muted">
-            {describePoints(item.points)}
+            {describePoints(item.points, t, language)}
           </AppText>
         </ItemCard>
       ))}

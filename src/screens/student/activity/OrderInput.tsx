@@ -1,11 +1,9 @@
 import clsx from 'clsx';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { MoveButtons } from '../../../components/MoveButtons';
 import { TypesetView } from '../../../components/TypesetView';
 import { createRange } from '../../../domain/common/collections';
 import { isOptionOrder } from '../../../domain/live/answerRules';
@@ -51,18 +49,7 @@ export function OrderInput({ prompt, answer, onChange, onDraggingChange }: Answe
           </View>
         </View>
         <TypesetView text={text} className="flex-1 py-2" />
-        <IconButton
-          icon={ChevronUp}
-          label={t('classroom.moveUp', { label })}
-          isDisabled={index === 0}
-          onPress={() => onMove(index, index - 1)}
-        />
-        <IconButton
-          icon={ChevronDown}
-          label={t('classroom.moveDown', { label })}
-          isDisabled={index === order.length - 1}
-          onPress={() => onMove(index, index + 1)}
-        />
+        <MoveButtons label={label} index={index} itemCount={order.length} onMove={onMove} />
       </View>
     );
   }
