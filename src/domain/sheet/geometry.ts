@@ -74,7 +74,9 @@ export function interpolateOffset(displacements: Displacement[], x: number, y: n
   let totalWeight = 0;
   for (let index = 0; index < displacements.length; index++) {
     const known = displacements[index];
-    const squaredDistance = (known.x - x) * (known.x - x) + (known.y - y) * (known.y - y) + 1;
+    const distanceX = known.x - x;
+    const distanceY = known.y - y;
+    const squaredDistance = distanceX * distanceX + distanceY * distanceY + 1;
     const weight = 1 / (squaredDistance * squaredDistance);
     sumX += known.offsetX * weight;
     sumY += known.offsetY * weight;

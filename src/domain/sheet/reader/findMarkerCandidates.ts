@@ -39,14 +39,20 @@ function measureRun(
   if (stepY !== 0) limit = Math.min(limit, stepY > 0 ? height - 1 - y : y);
   const stride = stepY * width + stepX;
   let offset = y * width + x;
-  let extreme = polarity * (pixels[offset] + 1);
-  for (let distance = 1; distance <= limit - minDepth; distance++) {
+  // Inverting the levels makes an edge towards dark a rise too.
+  const inversionMask = polarity > 0 ? 0 : 255;
+  const lastDistance = limit - minDepth;
+  let minLevel = pixels[offset] ^ inversionMask;
+  let edgeLevel = minLevel + edgeContrast;
+  for (let distance = 1; distance <= lastDistance; distance++) {
     offset += stride;
-    const level = polarity * (pixels[offset] + 1);
-    if (level < extreme) extreme = level;
-    else if (
-      level - extreme > edgeContrast &&
-      polarity * (pixels[offset + minDepth * stride] + 1) - extreme > edgeContrast
+    const level = pixels[offset] ^ inversionMask;
+    if (level < minLevel) {
+      minLevel = level;
+      edgeLevel = level + edgeContrast;
+    } else if (
+      level > edgeLevel &&
+      (pixels[offset + minDepth * stride] ^ inversionMask) > edgeLevel
     ) {
       return distance;
     }

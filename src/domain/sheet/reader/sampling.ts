@@ -16,6 +16,8 @@ const MIN_UNINTERPOLATED_RADIUS = 9;
 interface SamplePattern {
   xs: Int32Array;
   ys: Int32Array;
+  /** A buffer for the offset of each point in the image. */
+  offsets: Int32Array;
 }
 
 /** A bubble's centre in the image, and the image vectors of one radius along the page's axes. */
@@ -33,6 +35,7 @@ export function createSamplePattern(points: Point[]): SamplePattern {
   return {
     xs: Int32Array.from(points, point => Math.round(point.x * PATTERN_UNIT)),
     ys: Int32Array.from(points, point => Math.round(point.y * PATTERN_UNIT)),
+    offsets: new Int32Array(points.length),
   };
 }
 
@@ -63,15 +66,17 @@ export function createBubbleFrame(
 function sampleNearest(
   { width, pixels }: GreyImage,
   { centerX, centerY, rightX, rightY, downX, downY }: BubbleFrame,
-  { xs, ys }: SamplePattern,
+  { xs, ys, offsets }: SamplePattern,
   levels: Uint8Array,
 ): void {
   for (let index = xs.length - 1; index >= 0; index--) {
     const x = xs[index];
     const y = ys[index];
     const row = (centerY + x * rightY + y * downY) >> 14;
-    levels[index] = pixels[row * width + ((centerX + x * rightX + y * downX) >> 14)];
+    offsets[index] = row * width + ((centerX + x * rightX + y * downX) >> 14);
   }
+  // Many of the reads miss the CPU cache. In a loop this short, their latencies overlap.
+  for (let index = xs.length - 1; index >= 0; index--) levels[index] = pixels[offsets[index]];
 }
 
 function sampleBilinear(
