@@ -7,7 +7,7 @@ import type { ServerApp } from './app';
 import type { StopFunction } from './context';
 
 const PURGE_INTERVAL_MS = 5 * MINUTE_MS;
-/** A lecture hall connects all at once; Node's default queue of 511 would drop connections. */
+/** A whole class connects all at once; Node's default queue of 511 would drop connections. */
 const CONNECTION_BACKLOG = 4096;
 /** Longer than the 60 s for which proxies commonly reuse an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;

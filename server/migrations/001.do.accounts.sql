@@ -25,7 +25,7 @@ CREATE TABLE refresh_tokens (
 CREATE INDEX ON refresh_tokens (session_id);
 CREATE INDEX ON refresh_tokens (account_id);
 
--- Unlogged, because a whole hall increments one row and would otherwise queue for a disk flush each.
+-- Unlogged, because concurrent requests increment the same rows and would queue for a disk flush each.
 -- A database crash only resets the counters.
 CREATE UNLOGGED TABLE rate_limits (
   key text PRIMARY KEY,

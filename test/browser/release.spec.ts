@@ -12,7 +12,7 @@ import { signIn } from './support/signIn';
 import { startRelease } from './support/startRelease';
 
 const STAND_IN_TEXT =
-  /marksheaf\.test|Demo login|Dev mailbox|\/mailbox|development-only|real camera|pretend class|listScreenTargets/i;
+  /marksheaf\.test|Demo login|Dev mailbox|\/mailbox|development-only|real camera|simulated class|listScreenTargets/i;
 
 let release: Awaited<ReturnType<typeof startRelease>>;
 

@@ -76,7 +76,7 @@ export function gradeExam(input: ExamGradingInput): GradedExam {
 
   function deriveDoubt(result: SheetResult, student: Student | null): IdentityDoubt | null {
     const number = getNormalizedNumber(result);
-    // Either sheet of a clash may be the one with the slip, so neither counts.
+    // Either sheet of a clash may be the one with the wrong number, so neither counts.
     if (number !== '' && resultsByNumber.get(number)?.length !== 1) return 'numberClash';
     if (result.pages.some(isShared)) return 'sharedSheet';
     if (!result.isNumberUnconfirmed) return null;

@@ -1,8 +1,7 @@
 import { areBubblesUntouched, withReadingDoubts } from './doubts';
 import { getNormalizedNumber } from './gradeExam';
-import type { ReadingDoubt, ScannedPage, SheetAnswer, SheetResult } from './records';
-
-const MISSING_ANSWER: SheetAnswer = { kind: 'missing' };
+import type { ReadingDoubt, ScannedPage, SheetResult } from './records';
+import { MISSING_ANSWER } from './scoreResult';
 
 /** The id is derived, so that two devices that grade one student write the same record. */
 export function getExamStudentId(record: { examId: string; studentNumber: string }): string {
@@ -61,7 +60,7 @@ function overlayPages(base: SheetResult, added: SheetResult): SheetResult {
  * one result with the derived id, unless two of them cover the same question: that clash is left
  * for the instructor.
  */
-export function settleResults(results: readonly SheetResult[]): SheetResult[] {
+export function mergeStudentResults(results: readonly SheetResult[]): SheetResult[] {
   const clearResults = results.filter(hasClearNumber);
   const hasClash = clearResults.some((result, index) =>
     clearResults.slice(index + 1).some(other => !canJoinResults(result, other)),

@@ -61,7 +61,7 @@ function isUntouchedScan({ pages, history, answers }: SheetResult): boolean {
   );
 }
 
-/** Lists the scans that probably repeat an earlier one, as when a pile goes through a copier twice. */
+/** Lists the scans that probably repeat an earlier one, as when a batch goes through a copier twice. */
 export function listRepeatedScans(results: readonly SheetResult[]): SheetResult[] {
   return [...groupBy(results.filter(hasClearNumber), getNormalizedNumber).values()].flatMap(
     group => {

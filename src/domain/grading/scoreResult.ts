@@ -30,7 +30,7 @@ export interface Score {
 
 export type ScorableResult = Pick<SheetResult, 'booklet' | 'answers' | 'identityNeedsReview'>;
 
-const MISSING_ANSWER: SheetAnswer = { kind: 'missing' };
+export const MISSING_ANSWER: SheetAnswer = { kind: 'missing' };
 
 function getAnswerStatus(entry: AnswerKeyEntry, answer: SheetAnswer): AnswerStatus {
   if (entry.isVoided) return 'voided';

@@ -74,5 +74,3 @@ export function isCorrectAnswer(rule: AnswerRule, answer: Answer): boolean {
 export function scoreAnswers(rules: readonly AnswerRule[], answers: readonly Answer[]): Points {
   return sumPoints(rules.filter((rule, index) => isCorrectAnswer(rule, answers[index])));
 }
-
-export { sumPoints };

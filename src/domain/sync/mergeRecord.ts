@@ -45,7 +45,7 @@ export function hasSameBody(first: RecordVersion, second: RecordVersion): boolea
 
 /** Of two concurrent versions the higher precedence wins, whichever is newer. */
 function getPrecedence(record: RecordVersion): number {
-  // An edit outranks its own tombstone for now; `settleDeletions` then logs it with its parent.
+  // An edit outranks its own tombstone for now; `reconcileDeletions` then logs it with its parent.
   if (record.state === 'cascadeDeleted') return isParentKind(record.kind) ? 1 : -1;
   return isPrinted(record) || (record.kind === 'file' && isLive(record)) ? 1 : 0;
 }

@@ -41,7 +41,7 @@ export function formatRecordKey({ kind, id }: RecordKey): string {
   return `${kind}:${id}`;
 }
 
-/** The id is derived, so that two devices that settle one conflict write one entry. */
+/** The id is derived, so that two devices that resolve one conflict write one entry. */
 export function buildConflict(discarded: RecordVersion, cause: ConflictCause) {
   return { id: `${formatRecordKey(discarded)}:${discarded.version}`, cause, discarded };
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '../../domain/common/collections';
 import { getNormalizedNumber } from '../../domain/grading/gradeExam';
-import { getExamStudentId, settleResults } from '../../domain/grading/joinResults';
+import { getExamStudentId, mergeStudentResults } from '../../domain/grading/joinResults';
 import type { SheetResult } from '../../domain/grading/records';
 import type { Transaction } from '../workspace/transaction';
 
@@ -25,8 +25,8 @@ export function writeResults(
 ): SheetResult[] {
   const affectedNumbers = new Set([...removed, ...added].map(getNormalizedNumber));
   const before = existing.filter(result => affectedNumbers.has(getNormalizedNumber(result)));
-  const unsettled = [...before.filter(result => !removed.includes(result)), ...added];
-  const after = [...groupBy(unsettled, getNormalizedNumber).values()].flatMap(settleResults);
+  const unmerged = [...before.filter(result => !removed.includes(result)), ...added];
+  const after = [...groupBy(unmerged, getNormalizedNumber).values()].flatMap(mergeStudentResults);
 
   const afterById = new Map(after.map(result => [result.id, result]));
   for (const { id } of before) {
