@@ -31,7 +31,7 @@ async function typeAnswers(page: Page, name: string, letters: string): Promise<v
 
 test('flow: class of sheets', async ({ page }) => {
   const fillSheet = await setUpPrintedExam(page);
-  const pile = await buildScannedPdf([
+  const batch = await buildScannedPdf([
     fillSheet(0, { answers: toBubbleIndexes(['AB', ...KEYS.A.slice(1)]) }),
     fillSheet(1, { booklet: null, answers: toBubbleIndexes([...KEYS.B.slice(0, 9)]) }),
     tearPage(fillSheet(5)),
@@ -43,9 +43,11 @@ test('flow: class of sheets', async ({ page }) => {
   await clickButton(page, 'Import scans');
   await chooseFile(page, 'Choose files', 'broken.pdf', Buffer.from('%PDF'));
   await expect(getVisibleText(page, 'broken.pdf')).toBeVisible();
-  await chooseFile(page, 'Import more', 'pile.pdf', Buffer.from(pile));
+  await chooseFile(page, 'Import more', 'batch.pdf', Buffer.from(batch));
   await expect(page.getByRole('group', { name: '5 saved' })).toBeVisible({ timeout: 60_000 });
-  await expect(getVisibleText(page, 'pile.pdf, page 3')).toBeVisible();
+  await expect(getVisibleText(page, 'batch.pdf, page 3')).toBeVisible();
+  await clickButton(page, 'Done');
+  await expect(getVisibleText(page, /^Grading$/)).toBeVisible();
 
   await clickButton(page, '5 sheets to review');
   await chooseInGroup(page, 'Question 1 has two marks', /^A$/);
@@ -69,6 +71,7 @@ test('flow: class of sheets', async ({ page }) => {
   await chooseInGroup(page, 'Ida Brenn', /^Excused/);
   await clickButton(page, 'Back');
   await clickButton(page, 'Back to the exam');
+  await expect(getVisibleText(page, /^Graded$/)).toBeVisible();
   const expectedPoints = {
     'Mira Tolland': 10,
     'Jonas Okafor': 9,

@@ -21,7 +21,7 @@ export function QuestionMarking({
   header: ReactNode;
 }) {
   const { t, language } = useLocale();
-  // Unmarked answers come first, and keep their place once they are marked.
+  // Unmarked answers come first, and keep their index once they are marked.
   const [initiallyMarkedIds] = useState(
     () => new Set(answers.filter(answer => answer.awardedPoints !== null).map(getResultId)),
   );
