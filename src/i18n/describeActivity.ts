@@ -3,14 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '../domain/common/time';
 import type { QuestionOutcome } from '../domain/live/aggregateAnswers';
 import type { ActivityItem } from '../domain/live/records';
 import { toPlainText } from '../domain/richText/toPlainText';
-
-/** Includes the two implicit options of a true/false question. */
-export function listOptionMarkups(
-  item: Pick<ActivityItem, 'type' | 'options'>,
-  t: TFunction,
-): string[] {
-  return item.type === 'tf' ? [t('common.true'), t('common.false')] : item.options;
-}
+import { listOptionMarkups } from './listOptionMarkups';
 
 export function listOptionLabels(item: ActivityItem, t: TFunction): string[] {
   return listOptionMarkups(item, t).map(toPlainText);

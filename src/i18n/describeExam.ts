@@ -22,10 +22,6 @@ export function describeVersion(
   });
 }
 
-export function listOptionMarkups(item: ExamItem, t: TFunction): string[] {
-  return item.type === 'tf' ? [t('common.true'), t('common.false')] : item.options;
-}
-
 /** The accepted letters as a booklet prints them, the model answers, or what replaced them. */
 export function describeKeyEntry(entry: AnswerKeyEntry, t: TFunction): string {
   const { item } = entry;

@@ -5,7 +5,7 @@ import {
   type Statistic,
 } from '../domain/analysis/itemStatistics';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
-import { listOptionMarkups } from './describeExam';
+import { listOptionMarkups } from './listOptionMarkups';
 import { type Figure, formatStatistic } from './describeItemAnalysis';
 import { getBubbleLabels } from './formatAnswers';
 import { formatPercent, formatRatio } from './formatNumbers';

@@ -5,7 +5,7 @@ import { RichText } from '../../components/RichText';
 import type { QuestionContent } from '../../domain/bank/records';
 import { OPTION_LETTERS } from '../../domain/common/optionLetters';
 import { useLocale } from '../../hooks/useLocale';
-import { listOptionMarkups } from '../../i18n/describeActivity';
+import { listOptionMarkups } from '../../i18n/listOptionMarkups';
 
 export function OptionLetter({ index, isKey }: { index: number; isKey: boolean }) {
   const { t } = useLocale();

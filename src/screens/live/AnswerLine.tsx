@@ -6,7 +6,8 @@ import { Icon } from '../../components/Icon';
 import { RichText } from '../../components/RichText';
 import type { ActivityItem } from '../../domain/live/records';
 import { useLocale } from '../../hooks/useLocale';
-import { describeKey, listOptionMarkups } from '../../i18n/describeActivity';
+import { describeKey } from '../../i18n/describeActivity';
+import { listOptionMarkups } from '../../i18n/listOptionMarkups';
 
 const TONES = {
   good: { icon: Check, className: 'bg-good-tint' },

@@ -3,7 +3,7 @@ import type { PublishedActivity } from '../../contract/liveSchemas';
 import { toAnswerRule } from '../../domain/live/answerRules';
 import type { ActivityDefinition, ActivityItem } from '../../domain/live/records';
 import { toPlainText } from '../../domain/richText/toPlainText';
-import { listOptionMarkups } from '../../i18n/describeActivity';
+import { listOptionMarkups } from '../../i18n/listOptionMarkups';
 import type { FontLoader } from '../../platform/types/files';
 import { typesetMarkup } from '../richText/typesetMarkup';
 

@@ -5,7 +5,7 @@ import { RichText } from '../../../components/RichText';
 import { Tag } from '../../../components/Tag';
 import type { ExamItem } from '../../../domain/exam/records';
 import { useLocale } from '../../../hooks/useLocale';
-import { listOptionMarkups } from '../../../i18n/describeExam';
+import { listOptionMarkups } from '../../../i18n/listOptionMarkups';
 
 /** Options have no letters here, since each booklet prints them in an order of its own. */
 export function ItemPreview({ item }: { item: ExamItem }) {

@@ -1,7 +1,8 @@
 import { createRange, sumBy } from '../../../domain/common/collections';
 import type { ExamItem } from '../../../domain/exam/records';
 import type { TypesetText } from '../../../domain/richText/typesetText';
-import { describePoints, listOptionMarkups } from '../../../i18n/describeExam';
+import { describePoints } from '../../../i18n/describeExam';
+import { listOptionMarkups } from '../../../i18n/listOptionMarkups';
 import { getBubbleLabels } from '../../../i18n/formatAnswers';
 import {
   addHangingLabel,
