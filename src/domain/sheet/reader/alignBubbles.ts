@@ -11,7 +11,7 @@ import { createPolarPoint } from './sampling';
 /** After a ring this close to where it was expected, the next one need not be fitted. */
 const MAX_FLAT_SHIFT = 0.08;
 const MAX_NEIGHBOUR_DISAGREEMENT = 0.3;
-/** Under half the distance between bubbles, so that the search cannot settle on the next one. */
+/** Under half the distance between bubbles, so that the search cannot converge on the next one. */
 const MAX_SEARCH_DISTANCE = 1.3;
 /** Bounds the time spent on a blurred page, where no search finds anything. */
 const MAX_SEARCH_COUNT = 20;
