@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Language } from '../domain/common/language';
 import { type Points, toDecimal } from '../domain/common/points';
 import { getVersionCode } from '../domain/exam/examState';
-import type { ExamGeneration, ExamItem } from '../domain/exam/records';
+import type { ExamGeneration } from '../domain/exam/records';
 import type { AnswerKeyEntry } from '../domain/grading/answerKey';
 import { formatBubbles, listKeyBubbles } from './formatAnswers';
 import { formatPoints } from './formatNumbers';
