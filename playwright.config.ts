@@ -20,7 +20,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --bundled --temporary-database`,
+    command: `npm run dev -- --port ${port} --web static --temporary-database`,
     url: `http://localhost:${port}/api/health`,
     reuseExistingServer: !process.env.CI,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },

@@ -7,13 +7,13 @@ import { DEMO_ADDRESS } from '../demo/demoAccount';
 import { MAILBOX_PATH } from '../mailbox/fetchMailbox';
 import { createDevApp } from './createDevApp';
 import { dropDatabase, ensureDatabase, MIGRATIONS_DIRECTORY } from './localDatabase';
-import { startWebServer } from './startWebServer';
+import { startWebServer, webModeSchema } from './startWebServer';
 
 const { values: options } = parseArgs({
   options: {
     host: { type: 'string', default: '127.0.0.1' },
     port: { type: 'string', default: '5173' },
-    bundled: { type: 'boolean', default: false },
+    web: { type: 'string', default: 'watch' },
     'temporary-database': { type: 'boolean', default: false },
   },
 });
@@ -47,7 +47,7 @@ async function runDevServer(): Promise<void> {
     host: options.host,
     port: Number(options.port),
     apiPort: api.port,
-    isBundled: options.bundled,
+    mode: webModeSchema.parse(options.web),
   });
 
   const appUrl = `http://localhost:${options.port}`;

@@ -1,4 +1,3 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { appTranslations } from '../../src/i18n/appTranslations';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -8,9 +7,15 @@ import { EXAM_ID } from '../support/buildRecords';
 import { createTestWorkspace } from '../support/createTestWorkspace';
 import { fillWorkspace, putRecord } from '../support/sync/createSyncedPair';
 
+async function setExamDate(workspace, date: string) {
+  const exam = await workspace.getRecord('exam', EXAM_ID);
+  await putRecord({ workspace }, 'exam', { ...exam, date });
+}
+
 async function enableReminders() {
   const { workspace, replica } = await createTestWorkspace();
   await fillWorkspace({ workspace });
+  await setExamDate(workspace, '2027-04-12');
   const settings = await loadDeviceSettings(replica);
   const scheduledById = new Map();
   const stopReminders = startExamReminders({
@@ -25,23 +30,22 @@ async function enableReminders() {
     },
   });
   await settings.saveSettings({ remindsOnExamDay: true });
-  await flushPromises();
-  const listScheduled = () => flushPromises().then(() => [...scheduledById.values()]);
+  const listScheduled = () => [...scheduledById.values()];
+  await expect.poll(listScheduled).toHaveLength(1);
   return { workspace, settings, stopReminders, listScheduled };
 }
 
 test('an exam has a reminder at 7:00 local time on its day', async () => {
   const { listScheduled } = await enableReminders();
-  expect(await listScheduled()).toMatchObject([
+  expect(listScheduled()).toMatchObject([
     { title: 'Today: MAT101 Midterm', showAt: new Date(2027, 3, 12, 7).getTime() },
   ]);
 });
 
 test('the reminder follows a change of date', async () => {
   const { workspace, listScheduled } = await enableReminders();
-  const exam = await workspace.getRecord('exam', EXAM_ID);
-  await putRecord({ workspace }, 'exam', { ...exam, date: '2027-04-20' });
-  expect(await listScheduled()).toMatchObject([{ showAt: new Date(2027, 3, 20, 7).getTime() }]);
+  await setExamDate(workspace, '2027-04-20');
+  await expect.poll(listScheduled).toMatchObject([{ showAt: new Date(2027, 3, 20, 7).getTime() }]);
 });
 
 test.each([
@@ -54,5 +58,5 @@ test.each([
 ])('%s cancels the reminder', async (_name, applyChange) => {
   const context = await enableReminders();
   await applyChange(context);
-  expect(await context.listScheduled()).toEqual([]);
+  await expect.poll(context.listScheduled).toEqual([]);
 });
