@@ -5,7 +5,7 @@ import type { PdfForm } from '../pdf/types';
 import { addSignatureList } from './addSignatureList';
 import { drawInstructions } from './drawInstructions';
 import { drawSheetCode, drawSheetPage } from './drawSheetPage';
-import { createUnitDisc, drawStudentIdentity } from './drawStudentIdentity';
+import { type AssignedStudent, createUnitDisc, drawStudentIdentity } from './drawStudentIdentity';
 import { addMillimetrePage, type SheetDocument, type SheetSource } from './sheetDocument';
 
 interface SheetSelection {
@@ -52,6 +52,9 @@ export async function buildSheetPdf(
     ...student,
     booklet: bookletLetters[index % bookletLetters.length],
   }));
+  // The pre-marked bubble hides its letter, so the booklet is also named in words.
+  const getBookletCaption = ({ booklet }: AssignedStudent) =>
+    bookletLetters.length > 1 ? context.t('sheet.assignedBooklet', { booklet }) : null;
   const sheetCount = students.length + blankCount;
   for (let sheetIndex = 0; sheetIndex < sheetCount; sheetIndex++) {
     const student = assignedStudents.at(sheetIndex);
@@ -59,7 +62,9 @@ export async function buildSheetPdf(
       addMillimetrePage(pdf, canvas => {
         canvas.drawForm(pageForms[pageIndex]);
         canvas.drawForm((student ? namedForms : blankForms)[pageIndex]);
-        if (student) drawStudentIdentity(canvas, { pdf, unitDisc }, page, student);
+        if (student) {
+          drawStudentIdentity(canvas, { pdf, unitDisc }, page, student, getBookletCaption(student));
+        }
       }),
     );
     await context.reportProgress(sheetIndex + 1, sheetCount);

@@ -28,6 +28,13 @@ function drawName(canvas: PdfCanvas, pdf: PdfDocument, box: Box, name: string): 
   });
 }
 
+/** Prints `caption` at the right of `box`, and returns the part of the box that remains. */
+function drawCaption(canvas: PdfCanvas, pdf: PdfDocument, box: Box, caption: string): Box {
+  const width = box.width - NAME_PADDING - pdf.measureText(caption, NAME_STYLE);
+  canvas.drawText(caption, { ...NAME_STYLE, x: box.x + width, y: box.y + box.height / 2 });
+  return { ...box, width };
+}
+
 /** A black disc of radius 1, stored once for all pre-marked bubbles. */
 export function createUnitDisc(pdf: PdfDocument): PdfForm {
   return pdf.createForm({ x: -1, y: -1, width: 2, height: 2 }, canvas =>
@@ -41,8 +48,12 @@ export function drawStudentIdentity(
   { pdf, unitDisc }: { pdf: PdfDocument; unitDisc: PdfForm },
   page: SheetPage,
   student: AssignedStudent,
+  bookletCaption: string | null,
 ): void {
-  drawName(canvas, pdf, page.nameBox, student.name);
+  const nameBox = bookletCaption
+    ? drawCaption(canvas, pdf, page.nameBox, bookletCaption)
+    : page.nameBox;
+  drawName(canvas, pdf, nameBox, student.name);
   const characters = [...normalizeStudentNumber(student.number)];
   for (const { kind, index, area } of page.groups) {
     if (kind !== 'digit' || index >= characters.length) continue;
