@@ -28,7 +28,7 @@ async function findPathParams(workspace: Workspace): Promise<Params> {
     programOutcomeId: (await workspace.listRecords('programOutcome')).at(0)?.id,
     evidenceId: (await workspace.listRecords('evidence')).at(0)?.id,
     sessionId: (await workspace.listRecords('attendanceSession')).at(0)?.id,
-    examId: result?.examId,
+    examId: result?.examId ?? (await workspace.listRecords('exam')).at(0)?.id,
     resultId: result?.id,
   };
 }

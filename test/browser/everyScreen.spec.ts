@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { auditScreen, collectPageErrors } from './support/auditScreen';
-import { createCourse } from './support/courses';
+import { createCourse, openCourse } from './support/courses';
+import { createKeyOnlyExam } from './support/exams';
 import { signIn, signInToDemo } from './support/signIn';
 
 // Each language gets both widths and both schemes, and the two together get every pairing of them.
@@ -84,7 +85,15 @@ for (const language of ['en', 'tr'] as const) {
     await setLanguage(page, 'en');
     await page.goto('/courses');
     await createCourse(page);
-    await auditTargets(page, await listScreenTargets(page), language, 'empty');
+    const courseTargets = (await listScreenTargets(page)).filter(({ params }) => !params.examId);
+    await auditTargets(page, courseTargets, language, 'empty-course');
+
+    await setLanguage(page, 'en');
+    await page.goto('/courses');
+    await openCourse(page);
+    await createKeyOnlyExam(page, ['ABCDE']);
+    const examTargets = (await listScreenTargets(page)).filter(({ params }) => params.examId);
+    await auditTargets(page, examTargets, language, 'ungraded-exam');
     expect(errors).toEqual([]);
   });
 

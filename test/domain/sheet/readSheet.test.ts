@@ -140,6 +140,22 @@ describe('marks', () => {
     const scan = mapPageLevels(filled, layout, level => (level > 140 ? 255 : 0));
     expect(new Set(formatAnswers(readPage(scan, layout)))).toEqual(new Set(['?']));
   });
+
+  it('reviews the speckles that a 1-bit scan makes of an erasure', () => {
+    const random = createSeededRandom(1);
+    const filled = renderFilledSheet(
+      layout,
+      { ...identity, answers: [[0], ...answers.slice(1)] },
+      { pixelsPerMm: 8 },
+    );
+    const [bubble] = answerGroups[0].bubbles;
+    const scan = mapPageLevels(filled, layout, (level, x, y) => {
+      const isErased = Math.hypot(x - bubble.x, y - bubble.y) < bubble.radius;
+      const isBlack = isErased ? random() < 0.78 : level < 205;
+      return isBlack ? 0 : 255;
+    });
+    expect(formatAnswers(readPage(scan, layout))[0]).toBe('A?');
+  });
 });
 
 describe('refusals', () => {

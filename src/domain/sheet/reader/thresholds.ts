@@ -22,7 +22,8 @@ export const GREY_THRESHOLDS: InkThresholds = {
 /** In a 1-bit scan every fill is solid, and printed letters and stray lines are black too. */
 export const BLACK_AND_WHITE_THRESHOLDS: InkThresholds = {
   minTypicalInk: 0.95,
-  minCertainInk: 0.66,
+  // A dark scanner setting turns an erasure into speckles that can cover three quarters of a bubble.
+  minCertainInk: 0.8,
   minTraceInk: 0.08,
   maxTraceInk: 0.11,
   canDropMarks: true,
